@@ -1,0 +1,56 @@
+import { base32nopad } from '@scure/base';
+
+import type { Failure, Success } from './result';
+
+/** The limit, in UTF-16 code units, of any typed, pasted or scanned input. */
+export const MAX_INPUT_LENGTH = 4096;
+
+const MIN_SECRET_BYTES = 10;
+const BITS_PER_CHARACTER = 5;
+/** Eight Base32 characters encode exactly five bytes (RFC 4648, section 6). */
+const CHARACTERS_PER_BLOCK = 8;
+
+/** White space, dashes, and format characters such as the zero-width space and the soft hyphen. */
+const SEPARATORS = /[\p{White_Space}\p{Dash}\p{Format}]/gu;
+const TRAILING_PADDING = /=+$/;
+/** Applied before `toUpperCase`, which would turn characters such as `ß` into Base32 letters. */
+const INVALID_CHARACTER = /[^A-Za-z2-7]/u;
+
+export type SecretErrorCode = 'missingSecret' | 'invalidSecret' | 'secretTooShort' | 'inputTooLong';
+
+export interface SecretFailure extends Failure<SecretErrorCode> {
+  /** With `invalidSecret`, the first character that is not in the Base32 alphabet. */
+  character?: string;
+}
+
+function countSecretBytes(secret: string): number {
+  return Math.floor((secret.length * BITS_PER_CHARACTER) / 8);
+}
+
+/** Converts typed or pasted `text` to upper-case Base32 without padding. */
+export function parseSecret(text: string): Success<string> | SecretFailure {
+  if (text.length > MAX_INPUT_LENGTH) return { ok: false, error: 'inputTooLong' };
+
+  const secret = text.replace(SEPARATORS, '').replace(TRAILING_PADDING, '');
+  if (secret === '') return { ok: false, error: 'missingSecret' };
+
+  const character = INVALID_CHARACTER.exec(secret)?.[0];
+  if (character !== undefined) return { ok: false, error: 'invalidSecret', character };
+
+  if (countSecretBytes(secret) < MIN_SECRET_BYTES) return { ok: false, error: 'secretTooShort' };
+  return { ok: true, value: secret.toUpperCase() };
+}
+
+/**
+ * Decodes a value returned by `parseSecret`, and discards trailing bits that do not complete a
+ * byte. Services issue such secrets, but the decoder rejects them, so it receives whole blocks.
+ */
+export function decodeSecret(secret: string): Uint8Array {
+  const paddedLength = Math.ceil(secret.length / CHARACTERS_PER_BLOCK) * CHARACTERS_PER_BLOCK;
+  return base32nopad.decode(secret.padEnd(paddedLength, 'A')).slice(0, countSecretBytes(secret));
+}
+
+/** Separates `secret` into groups of four characters. */
+export function formatSecret(secret: string): string {
+  return secret.replace(/.{4}(?=.)/g, '$& ');
+}

@@ -1,0 +1,22 @@
+/** Control characters, line and paragraph separators, and bidirectional overrides and isolates. */
+const CONTROL_CHARACTERS = /[\p{Control}\u2028\u2029\u202A-\u202E\u2066-\u2069]/gu;
+/** A surrogate without its pair has no UTF-8 encoding, so it cannot be stored or exported. */
+const LONE_SURROGATES = /\p{Surrogate}/gu;
+const REPLACEMENT_CHARACTER = '\uFFFD';
+
+/** Returns `text` as one trimmed line that cannot reorder the text around it. */
+export function cleanText(text: string): string {
+  return text
+    .replace(CONTROL_CHARACTERS, ' ')
+    .replace(LONE_SURROGATES, REPLACEMENT_CHARACTER)
+    .trim();
+}
+
+export function countCodePoints(text: string): number {
+  return Array.from(text).length;
+}
+
+/** Returns at most the first `maxCodePoints` code points of `text`, without trailing white space. */
+export function truncateText(text: string, maxCodePoints: number): string {
+  return Array.from(text).slice(0, maxCodePoints).join('').trimEnd();
+}
