@@ -1,0 +1,18 @@
+import { getContrastRatio } from '../contrast';
+
+const SURFACES = {
+  light: { surfaceColor: '#FFFFFF', borderColor: 'rgba(0, 0, 0, 0.2)' },
+  dark: { surfaceColor: '#191B22', borderColor: 'rgba(255, 255, 255, 0.24)' },
+};
+
+/** Below this contrast ratio, the edge of a tile is hard to distinguish from the surface. */
+const MIN_BORDERLESS_CONTRAST = 1.5;
+
+/** Returns `null` if `tileColor` needs no border on the surface of `colorScheme`. */
+export function getTileBorderColor(
+  tileColor: string,
+  colorScheme: 'light' | 'dark',
+): string | null {
+  const { surfaceColor, borderColor } = SURFACES[colorScheme];
+  return getContrastRatio(tileColor, surfaceColor) < MIN_BORDERLESS_CONTRAST ? borderColor : null;
+}
