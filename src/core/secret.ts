@@ -14,7 +14,7 @@ const CHARACTERS_PER_BLOCK = 8;
 const SEPARATORS = /[\p{White_Space}\p{Dash}\p{Format}]/gu;
 const TRAILING_PADDING = /=+$/;
 /** Applied before `toUpperCase`, which would turn characters such as `ß` into Base32 letters. */
-const INVALID_CHARACTER = /[^A-Za-z2-7]/u;
+const BASE32_CHARACTER = /[A-Za-z2-7]/;
 
 export type SecretErrorCode = 'missingSecret' | 'invalidSecret' | 'secretTooShort' | 'inputTooLong';
 
@@ -34,7 +34,7 @@ export function parseSecret(text: string): Success<string> | SecretFailure {
   const secret = text.replace(SEPARATORS, '').replace(TRAILING_PADDING, '');
   if (secret === '') return { ok: false, error: 'missingSecret' };
 
-  const character = INVALID_CHARACTER.exec(secret)?.[0];
+  const character = Array.from(secret).find((candidate) => !BASE32_CHARACTER.test(candidate));
   if (character !== undefined) return { ok: false, error: 'invalidSecret', character };
 
   if (countSecretBytes(secret) < MIN_SECRET_BYTES) return { ok: false, error: 'secretTooShort' };

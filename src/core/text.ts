@@ -1,14 +1,14 @@
 /** Control characters, line and paragraph separators, and bidirectional overrides and isolates. */
 const CONTROL_CHARACTERS = /[\p{Control}\u2028\u2029\u202A-\u202E\u2066-\u2069]/gu;
 /** A surrogate without its pair has no UTF-8 encoding, so it cannot be stored or exported. */
-const LONE_SURROGATES = /\p{Surrogate}/gu;
+const LONE_SURROGATE = /^[\uD800-\uDFFF]$/;
 const REPLACEMENT_CHARACTER = '\uFFFD';
 
 /** Returns `text` as one trimmed line that cannot reorder the text around it. */
 export function cleanText(text: string): string {
-  return text
+  return Array.from(text, (character) => character.replace(LONE_SURROGATE, REPLACEMENT_CHARACTER))
+    .join('')
     .replace(CONTROL_CHARACTERS, ' ')
-    .replace(LONE_SURROGATES, REPLACEMENT_CHARACTER)
     .trim();
 }
 
