@@ -8,6 +8,7 @@ import { getTileColors } from '../src/ui/brandIcons/tileColors';
 import {
   ALIASES_BY_SIMPLE_ICONS_SLUG,
   FONT_AWESOME_BRANDS,
+  WORDMARK_SLUGS,
   type FontAwesomeBrand,
 } from './brandIconSelection';
 
@@ -26,6 +27,7 @@ function convertSimpleIcon(slug: string, aliases: string[]): BrandIcon {
     title: icon.title,
     keys: createKeys(icon.title, aliases),
     ...getTileColors(`#${icon.hex}`),
+    isWordmark: WORDMARK_SLUGS.has(slug),
     viewBox: '0 0 24 24',
     path: icon.path,
   };
@@ -37,6 +39,7 @@ function convertFontAwesomeIcon({ title, icon, color, aliases }: FontAwesomeBran
     title,
     keys: createKeys(title, aliases),
     ...getTileColors(color),
+    isWordmark: false,
     viewBox: `0 0 ${width} ${height}`,
     path: [path].flat().join(''),
   };

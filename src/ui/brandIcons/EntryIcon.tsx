@@ -9,7 +9,8 @@ import { getTileBorderColor } from './getTileBorderColor';
 
 // Fractions of the tile size.
 const RADIUS_RATIO = 0.27;
-const GLYPH_RATIO = 0.55;
+const SYMBOL_RATIO = 0.55;
+const WORDMARK_RATIO = 0.76;
 const FONT_SIZE_RATIO = 0.45;
 
 interface EntryIconProps {
@@ -29,7 +30,7 @@ export const EntryIcon = memo(function EntryIcon({
   const brandIcon = findBrandIcon(name, issuer);
   const { tileColor, glyphColor } = brandIcon ?? getLetterTileColors(name);
   const borderColor = getTileBorderColor(tileColor, colorScheme);
-  const glyphSize = Math.round(size * GLYPH_RATIO);
+  const glyphSize = size * (brandIcon?.isWordmark ? WORDMARK_RATIO : SYMBOL_RATIO);
 
   return (
     <View

@@ -1,23 +1,21 @@
-// Hermes has no Intl.Segmenter. These patterns cover the rules of Unicode Standard Annex 29 that
-// apply to the first grapheme cluster of a name in Normalization Form C.
-const FLAG = /\p{Regional_Indicator}{2}/u;
-const KEYCAP = /[#*0-9]\uFE0F?\u20E3/u;
-/** A pictograph with its skin tone, variation selector or tags, and those joined to it by ZWJ. */
-const EMOJI =
-  /\p{Extended_Pictographic}(?:\p{Emoji_Modifier}|\uFE0F|[\u{E0020}-\u{E007F}]|\u200D\p{Extended_Pictographic})*/u;
-/** A letter or digit with its marks, and the consonants that an Indic virama joins to it. */
-const LETTER =
-  /[\p{L}\p{N}](?:[\u094D\u09CD\u0ACD\u0B4D\u0C4D\u0D4D\u1039\u17D2]\u200D?\p{L}|\p{M}|\u0E33|\u0EB3|\uFF9E|\uFF9F)*/u;
-
-const INITIAL = new RegExp(
-  [FLAG, KEYCAP, EMOJI, LETTER].map((pattern) => pattern.source).join('|'),
-  'u',
-);
+/**
+ * The first grapheme cluster that is a letter, digit or emoji; Hermes has no Intl.Segmenter.
+ * The alternatives are a flag, the keycap of "#" or "*", and a base character followed by any of:
+ * - a virama and the consonant that it joins (Indic scripts, Myanmar, Khmer);
+ * - a zero-width joiner and a pictograph;
+ * - a mark (including variation selectors and the keycap), a skin tone, the Thai or Lao vowel AM,
+ *   a halfwidth kana voicing mark, or a tag of a subdivision flag.
+ *
+ * This is one literal because Babel rewrites Unicode patterns, so their `source` is not composable.
+ */
+const INITIAL =
+  /\p{Regional_Indicator}{2}|[#*]\uFE0F?\u20E3|[\p{L}\p{N}\p{Extended_Pictographic}](?:[\u094D\u09CD\u0ACD\u0B4D\u0C4D\u0D4D\u1039\u17D2]\u200D?\p{L}|\u200D\p{Extended_Pictographic}|[\p{M}\p{Emoji_Modifier}\u0E33\u0EB3\uFF9E-\uFF9F\u{E0020}-\u{E007F}])*/u;
 
 const DEFAULT_INITIAL = '#';
 
 /** Returns the first letter, digit or emoji of `name` in upper case, or "#" if it has none. */
 export function getInitial(name: string): string {
+  // NFC composes Hangul jamo into one syllable.
   const initial = INITIAL.exec(name.normalize('NFC'))?.[0] ?? DEFAULT_INITIAL;
   const upperCaseInitial = initial.toUpperCase();
   // Upper-casing expands some letters: "ß" becomes "SS".

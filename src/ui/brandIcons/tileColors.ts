@@ -11,7 +11,7 @@ export const DARK_GLYPH_COLOR = '#12141A';
 /** WCAG 2 success criterion 1.4.11, non-text contrast. */
 const MIN_GLYPH_CONTRAST = 3;
 /** A tile that is darkened further no longer reads as the brand color. */
-const MAX_DARKENING_PERCENT = 20;
+const MAX_DARKENING_PERCENT = 16;
 
 function darkenColor(hexColor: string, percent: number): string {
   const hexChannels = parseHexColor(hexColor)
