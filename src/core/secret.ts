@@ -1,11 +1,14 @@
 import { base32nopad } from '@scure/base';
+import { string } from 'yup';
 
 import type { Failure, Success } from './result';
+import { findRuleError, type Rule } from './validation';
 
 /** The limit, in UTF-16 code units, of any typed, pasted or scanned input. */
 export const MAX_INPUT_LENGTH = 4096;
 
-const MIN_SECRET_BYTES = 10;
+/** 80 bits. */
+const MIN_SECRET_LENGTH = 16;
 const BITS_PER_CHARACTER = 5;
 /** Eight Base32 characters encode exactly five bytes (RFC 4648, section 6). */
 const CHARACTERS_PER_BLOCK = 8;
@@ -14,7 +17,7 @@ const CHARACTERS_PER_BLOCK = 8;
 const SEPARATORS = /[\p{White_Space}\p{Dash}\p{Format}]/gu;
 const TRAILING_PADDING = /=+$/;
 /** Applied before `toUpperCase`, which would turn characters such as `ß` into Base32 letters. */
-const BASE32_CHARACTER = /[A-Za-z2-7]/;
+const BASE32_TEXT = /^[A-Za-z2-7]+$/;
 
 export type SecretErrorCode = 'missingSecret' | 'invalidSecret' | 'secretTooShort' | 'inputTooLong';
 
@@ -23,22 +26,23 @@ export interface SecretFailure extends Failure<SecretErrorCode> {
   character?: string;
 }
 
-function countSecretBytes(secret: string): number {
-  return Math.floor((secret.length * BITS_PER_CHARACTER) / 8);
-}
+const SECRET_RULES: Rule<SecretErrorCode>[] = [
+  { schema: string().required(), error: 'missingSecret' },
+  { schema: string().matches(BASE32_TEXT), error: 'invalidSecret' },
+  { schema: string().min(MIN_SECRET_LENGTH), error: 'secretTooShort' },
+];
 
 /** Converts typed or pasted `text` to upper-case Base32 without padding. */
 export function parseSecret(text: string): Success<string> | SecretFailure {
   if (text.length > MAX_INPUT_LENGTH) return { ok: false, error: 'inputTooLong' };
 
   const secret = text.replace(SEPARATORS, '').replace(TRAILING_PADDING, '');
-  if (secret === '') return { ok: false, error: 'missingSecret' };
+  const error = findRuleError(SECRET_RULES, secret);
+  if (error === undefined) return { ok: true, value: secret.toUpperCase() };
+  if (error !== 'invalidSecret') return { ok: false, error };
 
-  const character = Array.from(secret).find((candidate) => !BASE32_CHARACTER.test(candidate));
-  if (character !== undefined) return { ok: false, error: 'invalidSecret', character };
-
-  if (countSecretBytes(secret) < MIN_SECRET_BYTES) return { ok: false, error: 'secretTooShort' };
-  return { ok: true, value: secret.toUpperCase() };
+  const character = Array.from(secret).find((candidate) => !BASE32_TEXT.test(candidate));
+  return { ok: false, error, character };
 }
 
 /**
@@ -47,7 +51,8 @@ export function parseSecret(text: string): Success<string> | SecretFailure {
  */
 export function decodeSecret(secret: string): Uint8Array {
   const paddedLength = Math.ceil(secret.length / CHARACTERS_PER_BLOCK) * CHARACTERS_PER_BLOCK;
-  return base32nopad.decode(secret.padEnd(paddedLength, 'A')).slice(0, countSecretBytes(secret));
+  const byteCount = Math.floor((secret.length * BITS_PER_CHARACTER) / 8);
+  return base32nopad.decode(secret.padEnd(paddedLength, 'A')).slice(0, byteCount);
 }
 
 /** Separates `secret` into groups of four characters. */

@@ -1,4 +1,4 @@
-import { cleanText, countCodePoints, truncateText } from './text';
+import { cleanText, countCodePoints, trimInvisibleCharacters, truncateText } from './text';
 
 describe('cleanText', () => {
   test('trims white space', () => {
@@ -23,6 +23,15 @@ describe('cleanText', () => {
   test.each(['👩\u200D💻', '😀😀', 'می\u200Cخواهم', 'Bücher 書庫'])('keeps %s', (text) => {
     expect(cleanText(text)).toBe(text);
   });
+});
+
+test.each([
+  ['\u200E\uFEFF a\u200B b\0\n', 'a\u200B b'],
+  ['😀', '😀'],
+  ['\u200B \u3164', ''],
+  ['', ''],
+])('trimInvisibleCharacters converts %j to %j', (text, expectedText) => {
+  expect(trimInvisibleCharacters(text)).toBe(expectedText);
 });
 
 test('countCodePoints counts a surrogate pair once', () => {

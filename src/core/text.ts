@@ -3,6 +3,7 @@ const CONTROL_CHARACTERS = /[\p{Control}\u2028\u2029\u202A-\u202E\u2066-\u2069]/
 /** A surrogate without its pair has no UTF-8 encoding, so it cannot be stored or exported. */
 const LONE_SURROGATE = /^[\uD800-\uDFFF]$/;
 const REPLACEMENT_CHARACTER = '\uFFFD';
+const INVISIBLE_CHARACTER = /[\p{White_Space}\p{Control}\p{Default_Ignorable_Code_Point}]/u;
 
 /** Returns `text` as one trimmed line that cannot reorder the text around it. */
 export function cleanText(text: string): string {
@@ -10,6 +11,13 @@ export function cleanText(text: string): string {
     .join('')
     .replace(CONTROL_CHARACTERS, ' ')
     .trim();
+}
+
+/** Removes white space, control and zero-width characters from both ends of `text`. */
+export function trimInvisibleCharacters(text: string): string {
+  const characters = Array.from(text);
+  const visibility = characters.map((character) => !INVISIBLE_CHARACTER.test(character));
+  return characters.slice(visibility.indexOf(true), visibility.lastIndexOf(true) + 1).join('');
 }
 
 export function countCodePoints(text: string): number {

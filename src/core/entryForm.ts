@@ -1,0 +1,152 @@
+import { string, type StringSchema } from 'yup';
+
+import type { NewEntry } from './entry';
+import { parseOtpauthUri, type OtpauthFailure } from './otpauthUri';
+import type { Failure, Result } from './result';
+import { MAX_INPUT_LENGTH, parseSecret } from './secret';
+import { cleanText, countCodePoints, trimInvisibleCharacters, truncateText } from './text';
+import { findRuleError, type Rule } from './validation';
+
+// The limits count code points.
+export const MAX_NAME_LENGTH = 64;
+export const MAX_ACCOUNT_NAME_LENGTH = 128;
+const MAX_ISSUER_LENGTH = 64;
+
+/** Enrollment codes that only Microsoft Authenticator or Okta Verify can use. */
+const PROPRIETARY_ENROLLMENT_URI =
+  /^\s*(?:phonefactor:|ms-msa:|oktaverify:|https:\/\/[\w.]+\/authenticatorApp\/activateAccount)/i;
+
+export interface InputError {
+  code: OtpauthFailure['error'] | 'proprietaryEnrollment';
+  /** With `invalidSecret`, the first character that is not in the Base32 alphabet. */
+  character?: string;
+}
+
+export type ScanError = InputError | { code: 'noQrCode' | 'severalCodes' };
+
+export interface EntryFormValues {
+  name: string;
+  accountName: string;
+  /** A secret or an otpauth URI. */
+  secret: string;
+  /** Has no field: it comes from the URI that filled the form. */
+  issuer: string | null;
+}
+
+export interface LabelErrors {
+  name?: 'missingName' | 'nameTooLong';
+  accountName?: 'accountNameTooLong';
+}
+
+export interface EntryFormErrors extends LabelErrors {
+  secret?: InputError;
+}
+
+/** Replaces yup's `max`, which counts UTF-16 code units. Oversized input is refused uncleaned. */
+function createLengthSchema(maxCodePoints: number): StringSchema {
+  return string().test(
+    (text = '') =>
+      text.length <= MAX_INPUT_LENGTH && countCodePoints(cleanText(text)) <= maxCodePoints,
+  );
+}
+
+const NAME_RULES: Rule<LabelErrors['name']>[] = [
+  { schema: createLengthSchema(MAX_NAME_LENGTH), error: 'nameTooLong' },
+  { schema: string().transform(trimInvisibleCharacters).required(), error: 'missingName' },
+];
+
+const ACCOUNT_NAME_RULES: Rule<LabelErrors['accountName']>[] = [
+  { schema: createLengthSchema(MAX_ACCOUNT_NAME_LENGTH), error: 'accountNameTooLong' },
+];
+
+function createInputFailure(failure: OtpauthFailure): Failure<InputError> {
+  const details = 'character' in failure ? { character: failure.character } : {};
+  return { ok: false, error: { code: failure.error, ...details } };
+}
+
+/** Returns `true` if the secret field holds a link, of any scheme, instead of a bare secret. */
+export function isUriText(text: string): boolean {
+  return text.includes('://');
+}
+
+/** Returns the values with which a scanned, pasted or opened URI fills the form. */
+export function parseEntryUri(text: string): Result<EntryFormValues, InputError> {
+  if (PROPRIETARY_ENROLLMENT_URI.test(text)) {
+    return { ok: false, error: { code: 'proprietaryEnrollment' } };
+  }
+  const result = parseOtpauthUri(text);
+  if (!result.ok) return createInputFailure(result);
+
+  const { secret, issuer, accountName } = result.value;
+  return {
+    ok: true,
+    value: {
+      name: truncateText(issuer ?? accountName ?? '', MAX_NAME_LENGTH),
+      accountName: truncateText(accountName ?? '', MAX_ACCOUNT_NAME_LENGTH),
+      secret,
+      issuer: issuer === null ? null : truncateText(issuer, MAX_ISSUER_LENGTH),
+    },
+  };
+}
+
+/** Selects the one authenticator code among `texts`, the QR codes of a camera frame or a photo. */
+export function selectScannedEntry(texts: readonly string[]): Result<EntryFormValues, ScanError> {
+  const results = texts.map(parseEntryUri);
+  const getOutcome = (result: Result<EntryFormValues, InputError>): string =>
+    result.ok ? result.value.secret : result.error.code;
+
+  const unrelatedOutcomes = ['notOtpauth', 'inputTooLong', 'proprietaryEnrollment'];
+  const candidates = results.filter((result) => !unrelatedOutcomes.includes(getOutcome(result)));
+  if (new Set(candidates.map(getOutcome)).size > 1) {
+    return { ok: false, error: { code: 'severalCodes' } };
+  }
+
+  const enrollment = results.find((result) => getOutcome(result) === 'proprietaryEnrollment');
+  return candidates[0] ?? enrollment ?? results[0] ?? { ok: false, error: { code: 'noQrCode' } };
+}
+
+export function validateEntryLabel({
+  name,
+  accountName,
+}: Pick<EntryFormValues, 'name' | 'accountName'>): Result<
+  Pick<NewEntry, 'name' | 'accountName'>,
+  LabelErrors
+> {
+  const nameError = findRuleError(NAME_RULES, name);
+  const accountNameError = findRuleError(ACCOUNT_NAME_RULES, accountName);
+  if (nameError !== undefined || accountNameError !== undefined) {
+    return { ok: false, error: { name: nameError, accountName: accountNameError } };
+  }
+  return {
+    ok: true,
+    value: { name: cleanText(name), accountName: cleanText(accountName) || null },
+  };
+}
+
+/** Normalizes the secret. A URI in its field also supplies the issuer and each empty field. */
+function resolveSecretField(values: EntryFormValues): Result<EntryFormValues, InputError> {
+  if (!isUriText(values.secret)) {
+    const secret = parseSecret(values.secret);
+    if (!secret.ok) return createInputFailure(secret);
+    return { ok: true, value: { ...values, secret: secret.value } };
+  }
+
+  const uri = parseEntryUri(values.secret);
+  if (!uri.ok) return uri;
+  const name = values.name.trim() || uri.value.name;
+  const accountName = values.accountName.trim() || uri.value.accountName;
+  return { ok: true, value: { ...uri.value, name, accountName } };
+}
+
+/** Returns the entry to save, or the error of every invalid field. */
+export function validateEntryForm(values: EntryFormValues): Result<NewEntry, EntryFormErrors> {
+  const resolved = resolveSecretField(values);
+  const label = validateEntryLabel(resolved.ok ? resolved.value : values);
+  if (!resolved.ok) {
+    return { ok: false, error: { ...(label.ok ? {} : label.error), secret: resolved.error } };
+  }
+  if (!label.ok) return label;
+
+  const { secret, issuer } = resolved.value;
+  return { ok: true, value: { ...label.value, secret, issuer } };
+}
