@@ -1,0 +1,17 @@
+import { Share } from 'react-native';
+
+import { files } from '../../modules/apple-services';
+import type { FileSharing } from '../services/fileSharing';
+import { getAnchorTag } from './anchor';
+
+export function createFileSharing(): FileSharing {
+  return {
+    writeTemporaryFile: (fileName, contents) => files.writeTemporaryFile(fileName, contents),
+    async shareFile(fileUrl, anchor) {
+      const { action } = await Share.share({ url: fileUrl }, { anchor: getAnchorTag(anchor) });
+      return action === 'sharedAction' ? 'shared' : 'cancelled';
+    },
+    deleteTemporaryFiles: () => files.deleteTemporaryFiles(),
+    deleteInboxCopy: (fileUrl) => files.deleteInboxCopy(fileUrl),
+  };
+}
