@@ -71,11 +71,12 @@ export function isUriText(text: string): boolean {
 
 /** Returns the values with which a scanned, pasted or opened URI fills the form. */
 export function parseEntryUri(text: string): Result<EntryFormValues, InputError> {
-  if (PROPRIETARY_ENROLLMENT_URI.test(text)) {
-    return { ok: false, error: { code: 'proprietaryEnrollment' } };
-  }
   const result = parseOtpauthUri(text);
-  if (!result.ok) return createInputFailure(result);
+  if (!result.ok) {
+    const isEnrollment = result.error === 'notOtpauth' && PROPRIETARY_ENROLLMENT_URI.test(text);
+    if (isEnrollment) return { ok: false, error: { code: 'proprietaryEnrollment' } };
+    return createInputFailure(result);
+  }
 
   const { secret, issuer, accountName } = result.value;
   return {
