@@ -28,3 +28,23 @@ export interface Entry extends EntryRecord {
 export interface NewEntry extends EntryLabel {
   secret: string;
 }
+
+/** In code points. */
+export const MAX_NAME_LENGTH = 64;
+
+export const SECRET_REF_PREFIX = 'secret.';
+
+export function getSecretRef(id: string): string {
+  return SECRET_REF_PREFIX + id;
+}
+
+export function createEntry(record: EntryRecord, syncState: SyncState): Entry {
+  const secretRef = getSecretRef(record.id);
+  return { ...record, secretRef, algorithm: 'SHA1', digits: 6, period: 30, syncState };
+}
+
+/** Returns the first version of a record, which loses the merge against any edit. */
+export function createRecord(id: string, label: EntryLabel, createdAt: string): EntryRecord {
+  const { name, issuer, accountName } = label;
+  return { id, name, issuer, accountName, createdAt, updatedAt: createdAt, deletedAt: null };
+}
