@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from './Text';
+import { useTheme } from './theme';
+
+export interface MessageProps {
+  illustration: ReactNode;
+  title: string;
+  message: string;
+}
+
+/** A centered illustration, heading and explanation. */
+export function Message({ illustration, title, message }: MessageProps): ReactNode {
+  const { isShort } = useTheme();
+  return (
+    <View style={styles.container}>
+      <View aria-hidden style={isShort ? styles.shortIllustration : styles.illustration}>
+        {illustration}
+      </View>
+      <Text variant="heading" role="heading" isCentered>
+        {title}
+      </Text>
+      <Text color="secondaryText" isCentered>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: 8, paddingHorizontal: 8 },
+  illustration: { alignItems: 'center', marginBottom: 18 },
+  shortIllustration: { alignItems: 'center', marginBottom: 8 },
+});

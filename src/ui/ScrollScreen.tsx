@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { MAX_FORM_WIDTH, SCREEN_MARGIN } from './tokens';
+import { useScreenInsets } from './useScreenInsets';
+
+interface ScrollScreenProps {
+  /** `false` if no header is above the screen, which then keeps clear of the status bar itself. */
+  hasHeader?: boolean;
+  contentStyle?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** A scrolling column of form width that stays clear of the safe area and the keyboard. */
+export function ScrollScreen({
+  hasHeader = true,
+  contentStyle,
+  children,
+}: ScrollScreenProps): ReactNode {
+  const insets = useScreenInsets();
+  return (
+    <ScrollView
+      automaticallyAdjustKeyboardInsets
+      keyboardDismissMode="interactive"
+      keyboardShouldPersistTaps="handled"
+      // Full Keyboard Access can then scroll a screen that has only text.
+      tabIndex={0}
+      style={{ marginTop: hasHeader ? 0 : insets.top }}
+      contentContainerStyle={[
+        styles.container,
+        {
+          paddingLeft: insets.left + SCREEN_MARGIN,
+          paddingRight: insets.right + SCREEN_MARGIN,
+          paddingBottom: insets.bottom + SCREEN_MARGIN,
+        },
+      ]}
+    >
+      <View style={[styles.column, contentStyle]}>{children}</View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, alignItems: 'center', paddingTop: 8 },
+  column: { flexGrow: 1, width: '100%', maxWidth: MAX_FORM_WIDTH, gap: 16 },
+});

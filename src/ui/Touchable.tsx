@@ -1,0 +1,61 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type View,
+  type ViewStyle,
+} from 'react-native';
+
+import { createThemedStyles } from './theme';
+
+interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  /** What VoiceOver reads. */
+  label: string;
+  /** `fill` tints the background, for rows; `opacity` dims the control. */
+  feedback?: 'opacity' | 'fill';
+  style?: StyleProp<ViewStyle>;
+  onPress: () => unknown;
+  ref?: Ref<View>;
+}
+
+/** A button with pressed, hovered and disabled states. */
+export function Touchable({
+  label,
+  feedback = 'opacity',
+  style,
+  onPress,
+  ...props
+}: TouchableProps): ReactNode {
+  const styles = useStyles();
+  const [isHovered, setIsHovered] = useState(false);
+  const hoveredStyle = feedback === 'fill' ? styles.filled : styles.hovered;
+  const pressedStyle = feedback === 'fill' ? styles.filled : styles.pressed;
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={() => void onPress()}
+      onHoverIn={() => setIsHovered(true)}
+      onHoverOut={() => setIsHovered(false)}
+      style={({ pressed }) => [
+        styles.base,
+        isHovered && hoveredStyle,
+        style,
+        pressed && pressedStyle,
+        props.disabled === true && styles.disabled,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  // iPadOS shows its pointer effect on a view with this cursor.
+  base: { cursor: 'pointer' },
+  filled: { backgroundColor: colors.pressedFill },
+  hovered: { opacity: 0.92 },
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.45 },
+}));
