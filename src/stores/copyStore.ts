@@ -1,0 +1,71 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { getAutoCopyTimeStep, getTimeStep } from '../core/totp';
+import type { Services } from '../services/services';
+import { selectHasAccess } from './access';
+import { getUnixSeconds } from './countdownStore';
+import type { DialogActions } from './dialogActions';
+import { createExpiringSetter } from './expiringSetter';
+import type { Stores } from './storeContext';
+import { TOAST_DURATION_MS } from './toastStore';
+
+const CLIPBOARD_EXPIRY_SECONDS = 60;
+
+export interface CopiedCode {
+  entryId: string;
+  timeStep: number;
+}
+
+export interface CopyState {
+  /** The code that was just copied, for as long as the toast shows. */
+  copiedCode: CopiedCode | null;
+  /** Copies the code of `timeStep`, or the current code if it is omitted. */
+  copyCode: (entryId: string, timeStep?: number) => Promise<void>;
+  /** Copies if the setting is on: the next code if the current one is about to expire. */
+  autoCopyCode: (entryId: string) => Promise<void>;
+}
+
+export type CopyStore = StoreApi<CopyState>;
+
+export function createCopyStore(
+  { clipboard, clock, haptics }: Pick<Services, 'clipboard' | 'clock' | 'haptics'>,
+  stores: Pick<Stores, 'entitlement' | 'lock' | 'secrets' | 'settings' | 'toast'>,
+  dialogs: DialogActions,
+): CopyStore {
+  return createStore<CopyState>((set) => {
+    const setCopiedCode = createExpiringSetter<CopiedCode>(clock, TOAST_DURATION_MS, (copiedCode) =>
+      set({ copiedCode }),
+    );
+
+    /** `selectTimeStep` receives the time after the secret has loaded, which can take a while. */
+    async function writeCode(
+      entryId: string,
+      selectTimeStep: (unixSeconds: number) => number,
+    ): Promise<void> {
+      const { unlockSignal } = stores.lock.getState();
+      const secretState = await stores.secrets.getState().loadSecretState(entryId);
+      const isAllowed =
+        unlockSignal?.aborted === false && selectHasAccess(stores.entitlement.getState());
+      if (!isAllowed || secretState.status !== 'ready') return;
+
+      const timeStep = selectTimeStep(getUnixSeconds(clock));
+      const isCopied = await dialogs.reportFailure(
+        clipboard.writeExpiringText(secretState.getCode(timeStep), CLIPBOARD_EXPIRY_SECONDS),
+        'Couldn’t copy the code',
+      );
+      if (!isCopied) return;
+      haptics.playFeedback('success');
+      setCopiedCode({ entryId, timeStep });
+      stores.toast.getState().showToast('Copied');
+    }
+
+    return {
+      copiedCode: null,
+      copyCode: (entryId, timeStep) =>
+        writeCode(entryId, (unixSeconds) => timeStep ?? getTimeStep(unixSeconds)),
+      async autoCopyCode(entryId) {
+        if (stores.settings.getState().autoCopy) await writeCode(entryId, getAutoCopyTimeStep);
+      },
+    };
+  });
+}
