@@ -35,6 +35,39 @@
   outline: none;
 }
 
+/* react-native-web draws a Material switch: a track, a thumb and an invisible input. */
+#app div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+  border-radius: 16px;
+  background: light-dark(#e3e3e6, #39393d);
+
+  > :nth-child(1) {
+    display: none;
+  }
+
+  > :nth-child(2) {
+    left: 2px !important;
+    width: 27px !important;
+    height: 27px !important;
+    margin: 2px 0 !important;
+    background: #fff !important;
+    box-shadow: 0 2px 4px #0003 !important;
+  }
+
+  &:has(> :checked) {
+    background: #34c759;
+
+    > :nth-child(2) {
+      left: 22px !important;
+    }
+  }
+
+  &:has(> :focus-visible) {
+    outline: 2px solid var(--accent);
+  }
+}
+
 /* React Navigation's default fonts. */
 #app [style*='system-ui'] {
   font-family: Inter, sans-serif !important;
