@@ -14,6 +14,7 @@ export interface Scheduler {
   /** Makes each later response wait for `runSteps` or `settle`. */
   holdResponses: () => void;
   delayResponse: <Value>(response: Promise<Value>) => Promise<Value>;
+  isIdle: () => boolean;
   /** Delivers up to `stepCount` held responses, oldest first. */
   runSteps: (stepCount: number) => Promise<void>;
   /** Delivers responses until every device is idle. Time does not pass. */
@@ -68,6 +69,7 @@ export function createScheduler(): Scheduler {
       shouldHoldResponses
         ? response.finally(() => new Promise<void>((resolve) => heldResponses.push(resolve)))
         : response,
+    isIdle: () => heldResponses.length === 0,
     runSteps,
     settle,
     advanceTime,

@@ -1,0 +1,122 @@
+import fc from 'fast-check';
+
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../src/core/time';
+import type { CloudErrorCode } from '../../src/services/cloudDatabase';
+import type { Fault } from '../fakes/callMonitor';
+import { DEFAULT_ACCOUNT_ID, type KeychainDelivery } from '../fakes/deviceState';
+
+export const DEVICE_COUNT = 3;
+export const ACCOUNT_IDS = [DEFAULT_ACCOUNT_ID, 'account-2'];
+
+export interface FaultPlan extends Fault {
+  service: 'keychain' | 'database' | 'cloudDatabase';
+  /** How many calls to `service` succeed first. A plan outlives a relaunch. */
+  skippedCallCount: number;
+  cloudError?: CloudErrorCode;
+}
+
+/** An `entryIndex` selects among the device's entries in order of creation, modulo their count. */
+export type Action =
+  | { type: 'add' | 'unlock' | 'relaunch' | 'reinstall' | 'backUp' | 'restoreBackup' }
+  | { type: 'expireToken' }
+  | { type: 'rename' | 'delete' | 'restore' | 'purge'; entryIndex: number }
+  | { type: 'changeSharedSecret' | 'deliverSecret'; entryIndex: number }
+  | { type: 'setSyncEnabled'; isEnabled: boolean }
+  | { type: 'lock'; isDeviceLocked: boolean }
+  | { type: 'setConnected'; isConnected: boolean }
+  | { type: 'setAccount'; accountId: string | null; shouldRemoveItems: boolean }
+  | { type: 'skewClock'; offsetMs: number }
+  | { type: 'loseZone'; error: 'zoneNotFound' | 'userDeletedZone' }
+  | { type: 'setQuotaExceeded'; isExceeded: boolean }
+  | { type: 'setDelivery'; delivery: KeychainDelivery };
+
+export interface Operation {
+  deviceIndex: number;
+  action: Action;
+  /** Armed before `action`. */
+  fault?: FaultPlan;
+  /**
+   * If set, only this many service calls complete before the next operation, which then overlaps
+   * the work that remains. Otherwise the devices become idle and `waitMs` pass.
+   */
+  stepCount?: number;
+  waitMs?: number;
+}
+
+function weigh(weight: number, fields: Record<string, fc.Arbitrary<unknown>>) {
+  const arbitrary = fc.record(fields, { noNullPrototype: true }) as fc.Arbitrary<unknown>;
+  return { weight, arbitrary: arbitrary as fc.Arbitrary<Action> };
+}
+
+const { constant, constantFrom } = fc;
+const entryIndex = fc.nat(4);
+
+const actionArbitrary = fc.oneof(
+  { withCrossShrink: true },
+  weigh(14, { type: constant('add') }),
+  weigh(7, { type: constant('rename'), entryIndex }),
+  weigh(6, { type: constant('delete'), entryIndex }),
+  weigh(4, { type: constant('restore'), entryIndex }),
+  weigh(1, { type: constant('purge'), entryIndex }),
+  weigh(7, { type: constant('setSyncEnabled'), isEnabled: constantFrom(true, true, false) }),
+  weigh(3, { type: constant('lock'), isDeviceLocked: fc.boolean() }),
+  weigh(4, { type: constant('unlock') }),
+  weigh(5, { type: constant('setConnected'), isConnected: constantFrom(true, true, false) }),
+  weigh(5, {
+    type: constant('setAccount'),
+    accountId: constantFrom(DEFAULT_ACCOUNT_ID, ...ACCOUNT_IDS, null),
+    shouldRemoveItems: constantFrom(true, true, false),
+  }),
+  weigh(3, {
+    type: constant('skewClock'),
+    offsetMs: constantFrom(0, -MINUTE_MS, MINUTE_MS, -40 * DAY_MS, 40 * DAY_MS),
+  }),
+  weigh(5, { type: constant('relaunch') }),
+  weigh(4, { type: constant('reinstall') }),
+  weigh(2, { type: constant('backUp') }),
+  weigh(2, { type: constant('restoreBackup') }),
+  weigh(2, { type: constant('expireToken') }),
+  weigh(2, {
+    type: constant('loseZone'),
+    error: constantFrom('zoneNotFound', 'zoneNotFound', 'zoneNotFound', 'userDeletedZone'),
+  }),
+  weigh(1, { type: constant('setQuotaExceeded'), isExceeded: fc.boolean() }),
+  weigh(3, {
+    type: constant('setDelivery'),
+    delivery: constantFrom('immediate', 'manual', 'never'),
+  }),
+  weigh(2, { type: constant('deliverSecret'), entryIndex }),
+  weigh(4, { type: constant('changeSharedSecret'), entryIndex }),
+);
+
+const faultArbitrary: fc.Arbitrary<FaultPlan> = fc.record(
+  {
+    type: constantFrom('fail', 'terminate'),
+    service: constantFrom('keychain', 'keychain', 'database', 'cloudDatabase'),
+    skippedCallCount: fc.oneof(fc.nat(3), fc.nat(15)),
+    completedStepCount: fc.nat(2),
+    cloudError: constantFrom<CloudErrorCode[]>(
+      'unknown',
+      'networkUnavailable',
+      'notAuthenticated',
+      'accountTemporarilyUnavailable',
+      'quotaExceeded',
+      'limitExceeded',
+      'throttled',
+    ),
+  },
+  { noNullPrototype: true },
+);
+
+const operationArbitrary: fc.Arbitrary<Operation> = fc.record(
+  {
+    deviceIndex: constantFrom(0, 0, 1, 1, 2),
+    action: actionArbitrary,
+    fault: fc.option(faultArbitrary, { nil: undefined, freq: 2 }),
+    stepCount: fc.option(fc.nat(25), { nil: undefined, freq: 2 }),
+    waitMs: constantFrom(SECOND_MS, SECOND_MS, 10 * SECOND_MS),
+  },
+  { noNullPrototype: true },
+);
+
+export const operationsArbitrary = fc.array(operationArbitrary, { maxLength: 50, size: 'max' });
