@@ -3,11 +3,14 @@ import { bytesToHex } from '@noble/hashes/utils.js';
 import { object, string } from 'yup';
 
 import { createRecord, getSecretRef, SECRET_REF_PREFIX, type EntryRecord } from '../core/entry';
-import { decodeSecret, parseSecret } from '../core/secret';
+import { decodeSecret } from '../core/secret';
 import type { Keychain, KeychainItem, KeychainScope } from '../services/keychain';
 
 /** `username` is part of the identity of a synchronizable item, so all devices use one value. */
 const SYNCHRONIZABLE_USERNAME = 'secret';
+
+/** The form in which every secret is written: upper-case Base32 of at least 80 bits. */
+const STORED_SECRET = /^[A-Z2-7]{16,}$/;
 
 const usernameSchema = object({
   name: string().required(),
@@ -49,8 +52,7 @@ function parseUsername(id: string, username: string): EntryRecord {
 }
 
 function parseValue(item: KeychainItem | null): string | null {
-  const result = parseSecret(item?.value ?? '');
-  return result.ok ? result.value : null;
+  return item !== null && STORED_SECRET.test(item.value) ? item.value : null;
 }
 
 export function createSecretRepository(keychain: Keychain): SecretRepository {

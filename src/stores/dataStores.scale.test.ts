@@ -180,6 +180,15 @@ describe('the pass over every secret', () => {
     expect(device.cloudRecords.map(({ name }) => name)).toContain('Renamed');
   });
 
+  test('continues when the network drops', async () => {
+    const { device } = await launchIntoPass();
+    device.replaceSharedSecret('id-99', null);
+
+    await device.setConnected(false);
+
+    expect(device.peekSecret('id-99', 'synchronizable')).toBe(createSecret(99));
+  });
+
   test('pauses while locked', async () => {
     const { device, calls } = await launchIntoPass();
 

@@ -1,15 +1,14 @@
-import { createSecret, launchDevice, TestDevice } from '../../test/simulation/testDevice';
 import { bytesToHex } from '@noble/hashes/utils.js';
+
+import {
+  createSecret,
+  launchDevice,
+  launchWithEntry,
+  SECRET,
+  TestDevice,
+} from '../../test/simulation/testDevice';
 import { decodeSecret } from '../core/secret';
 import { getSecretDigest } from '../storage/secretRepository';
-
-const SECRET = createSecret(1);
-
-async function launchWithEntry() {
-  const device = await launchDevice();
-  const entry = await device.addEntry('Shop', SECRET);
-  return { device, ...entry };
-}
 
 describe('launch', () => {
   test('does not open the database in the background', async () => {

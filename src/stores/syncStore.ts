@@ -53,13 +53,16 @@ export function createSyncStore(options: SyncStoreOptions): SyncController {
   const { appLifecycle, cloudDatabase, network } = services;
   const { database, table, syncSettings } = storage;
   const runToggle = pLimit(1);
+  let hasStarted = false;
   let pendingToggleCount = 0;
   let storedLastSyncAt: string | null = null;
   let hasCompletedFetch = false;
 
   const engine = createSyncEngine({
     ...options,
-    isEnabled: () => syncSettings.store.getState().isEnabled && pendingToggleCount === 0,
+    // Until the storage has loaded, the settings are only defaults and the table is empty.
+    isEnabled: () =>
+      hasStarted && pendingToggleCount === 0 && syncSettings.store.getState().isEnabled,
     isUnlocked: () => lockStore.getState().status === 'unlocked',
     onProgress: publishState,
   });
@@ -123,6 +126,7 @@ export function createSyncStore(options: SyncStoreOptions): SyncController {
   }
 
   function startSync(): void {
+    hasStarted = true;
     table.onChange((changes) => {
       if (changes.some(isLocalChange)) engine.requestUpload();
       publishState();

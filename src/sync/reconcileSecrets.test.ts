@@ -1,14 +1,13 @@
-import { createSecret, launchDevice, type TestDevice } from '../../test/simulation/testDevice';
+import {
+  createSecret,
+  launchDevice,
+  launchWithEntry,
+  SECRET,
+  type TestDevice,
+} from '../../test/simulation/testDevice';
 import { MINUTE_MS } from '../core/time';
 
-const SECRET = createSecret(1);
 const OTHER_SECRET = createSecret(2);
-
-async function launchWithEntry() {
-  const device = await launchDevice();
-  const entry = await device.addEntry('Shop', SECRET);
-  return { device, ...entry };
-}
 
 function getSecretsByName(device: TestDevice): [string, string | null][] {
   return device.entries.entries.map(({ id, name }) => [name, device.peekSecret(id, 'local')]);

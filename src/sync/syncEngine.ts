@@ -102,7 +102,6 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
     const endBackgroundTask = cloudDatabase.beginBackgroundTask();
     isRunRequested = false;
     isRunning = true;
-    runState.isFetchComplete = false;
     failure = null;
     backlog.retryFailedIds();
     onProgress();
@@ -110,6 +109,8 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
       if (!network.isConnected.getValue()) {
         throw new CloudError({ ok: false, error: 'networkUnavailable' });
       }
+      // While offline, the backlog of the previous run continues.
+      runState.isFetchComplete = false;
       await prepareStorage();
       await runSync(context, runState);
       const time = new Date(clock.getTime()).toISOString();

@@ -122,7 +122,10 @@ export async function simulate(operations: readonly Operation[]): Promise<Violat
   await environment.scheduler.runSteps(0);
 
   for (const operation of operations) {
-    await runOperation(devices[operation.deviceIndex], operation, history);
+    const device = devices[operation.deviceIndex];
+    if (!device)
+      throw new Error(`Expected deviceIndex < ${DEVICE_COUNT}, received ${operation.deviceIndex}`);
+    await runOperation(device, operation, history);
     observeDevices(devices, environment);
   }
 

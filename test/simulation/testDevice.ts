@@ -18,6 +18,9 @@ export function createSecret(index: number): string {
   return base32nopad.encode(new TextEncoder().encode(`secret-${index}`.padEnd(15, '.')));
 }
 
+/** The secret of the entry that `launchWithEntry` adds. */
+export const SECRET = createSecret(1);
+
 /**
  * A device that runs the data layer, for tests. Each asynchronous method resolves once every
  * device that shares its scheduler is idle.
@@ -56,6 +59,10 @@ export class TestDevice {
 
   get cloudRecords(): EntryRecord[] {
     return this.iCloud.server.listRecords(DEFAULT_ACCOUNT_ID);
+  }
+
+  get cloudNames(): string[] {
+    return this.cloudRecords.map(({ name }) => name).sort();
   }
 
   peekSecret(id: string, scope: KeychainScope): string | null {
@@ -170,4 +177,10 @@ export class TestDevice {
 
 export function launchDevice(state: Partial<DeviceState> = {}): Promise<TestDevice> {
   return new TestDevice(state).launch();
+}
+
+/** Resolves a synced device, with the fields of its only entry, "Shop". */
+export async function launchWithEntry(): Promise<Entry & { device: TestDevice }> {
+  const device = await launchDevice();
+  return { device, ...(await device.addEntry('Shop', SECRET)) };
 }
