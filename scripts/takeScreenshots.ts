@@ -7,14 +7,13 @@ import pLimit from 'p-limit';
 import { openState, type ScreenState } from '../test/browser/states/screenState';
 import { SCREEN_STATES } from '../test/browser/states/screenStates';
 import { getLaunchOptions } from '../test/browser/support/chromium';
-import { getContextOptions, VIEWPORTS } from '../test/browser/support/preview';
+import { getContextOptions, LARGEST_FONT_SCALE, VIEWPORTS } from '../test/browser/support/preview';
 import { startPreviewServer } from '../test/browser/support/previewServer';
 import { composeReadmePicture } from './composeReadmePicture';
 
 const PORT = 8083;
 const OUTPUT_DIRECTORY = 'screenshots';
 const SETTLE_DELAY_MS = 250;
-const LARGEST_FONT_SCALE = 3.571;
 
 const VARIANTS = [
   { name: 'phone', viewport: VIEWPORTS.phone, fontScale: 1 },

@@ -84,3 +84,40 @@ body > [style*='safe-area-inset-top'] {
   padding-top: calc(var(--screen-margin) + var(--inset-top)) !important;
   padding-bottom: calc(var(--screen-margin) + var(--inset-bottom)) !important;
 }
+
+/* React Navigation's web header, with the height, margins and back button of the iOS one. */
+#app div:has(> div > [style*='max-width'] > h1) {
+  height: calc(var(--inset-top) + 44px) !important;
+
+  > :last-child {
+    padding-inline: 8px;
+  }
+
+  [aria-label$='back'] {
+    align-items: center;
+    gap: 3px;
+    min-height: 44px;
+    margin: 0;
+    padding-inline: 10px;
+    color: light-dark(#2453e6, #7fa0ff);
+    font: 17px Inter;
+
+    > * {
+      display: none;
+    }
+
+    &::before {
+      content: '';
+      width: 10px;
+      height: 10px;
+      border: solid;
+      border-width: 0 0 2.5px 2.5px;
+      border-radius: 2px;
+      rotate: 45deg;
+    }
+  }
+
+  [aria-label^='Codes, ']::after {
+    content: 'Codes';
+  }
+}

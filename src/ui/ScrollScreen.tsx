@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { MAX_FORM_WIDTH, SCREEN_MARGIN } from './tokens';
@@ -9,6 +9,7 @@ interface ScrollScreenProps {
   hasHeader?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
+  ref?: Ref<ScrollView>;
 }
 
 /** A scrolling column of form width that stays clear of the safe area and the keyboard. */
@@ -16,10 +17,12 @@ export function ScrollScreen({
   hasHeader = true,
   contentStyle,
   children,
+  ref,
 }: ScrollScreenProps): ReactNode {
   const insets = useScreenInsets();
   return (
     <ScrollView
+      ref={ref}
       automaticallyAdjustKeyboardInsets
       keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"

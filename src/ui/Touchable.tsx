@@ -44,7 +44,7 @@ export function Touchable({
         isHovered && hoveredStyle,
         style,
         pressed && pressedStyle,
-        props.disabled === true && styles.disabled,
+        props.disabled === true && props['aria-busy'] !== true && styles.disabled,
       ]}
       {...props}
     />

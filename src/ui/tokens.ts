@@ -15,7 +15,7 @@ export const LIGHT_COLORS = {
   onAccent: '#FFFFFF',
   accentTint: '#E3EAFD',
   danger: '#D1242F',
-  dangerTint: '#FDF0F1',
+  dangerTint: '#FDEBEC',
   warning: '#8A5300',
   warningTint: '#FCF0DA',
   success: '#12805C',
@@ -51,7 +51,6 @@ export const FIXED_COLORS = {
   black: '#000000',
   cameraBackground: '#15171D',
   cameraScrim: 'rgba(11, 12, 16, 0.78)',
-  switchOn: '#34C759',
 };
 
 /** Backgrounds for a white glyph. */

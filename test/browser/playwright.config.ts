@@ -18,6 +18,7 @@ export default defineConfig({
   testMatch: '*.test.ts',
   outputDir: path.join(PROJECT_ROOT, 'build/browser-tests'),
   reporter: 'list',
+  fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   timeout: 90_000,
   expect: { timeout: 15_000 },

@@ -1,4 +1,5 @@
 import { useCallback, useEffect, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 
 import { hasDraftInput } from '../../core/draft';
 import { useAppStore } from '../../stores/storeContext';
@@ -24,7 +25,11 @@ export function AddEntryScreen({ navigation }: ScreenProps<'AddEntry'>): ReactNo
   const shownDraft = useLastValue(draft);
   const isSaved = draft === null;
 
-  const saveNewEntry = useCallback(() => saveDraft(), [saveDraft]);
+  const saveNewEntry = useCallback(() => {
+    // The keyboard could cover an error under the last field.
+    Keyboard.dismiss();
+    return saveDraft();
+  }, [saveDraft]);
   useSheetHeader({ onSave: shownDraft?.mode === 'manual' ? saveNewEntry : undefined, isSaving });
   useDiscardConfirmation(!isSaved && hasDraftInput(draft), 'Discard this entry?');
 

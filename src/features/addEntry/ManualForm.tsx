@@ -18,14 +18,14 @@ export function ManualForm({ draft }: { draft: Draft }): ReactNode {
   const { isSaving, changeField, pasteSecret, saveDraft } = useAppStore('draft', (state) => state);
   const secretInput = useRef<TextInput>(null);
   const { values, errors } = draft;
+  const hasSaveError = errors.hasSaveFailed === true || errors.duplicateEntryName !== undefined;
 
   return (
     <>
-      <FormNotice
-        draft={draft}
-        isSaving={isSaving}
-        onSaveAnyway={() => saveDraft({ allowsDuplicate: true })}
-      />
+      {errors.hasSaveFailed === true && <SaveFailedNotice />}
+      {draft.isPrefilled && !hasSaveError && (
+        <Notice tone="accent" icon={CircleCheck} title="Check the name, then save." />
+      )}
       <LabelFields
         values={values}
         errors={errors}
@@ -55,33 +55,22 @@ export function ManualForm({ draft }: { draft: Draft }): ReactNode {
         onChangeText={(text) => changeField('secret', text)}
         onSubmitEditing={() => void saveDraft()}
       />
+      {errors.duplicateEntryName !== undefined && (
+        <Notice
+          tone="warning"
+          title={`This secret already exists as ${errors.duplicateEntryName}`}
+          hint="Both entries would show the same codes."
+        >
+          <Button
+            label="Save anyway"
+            isCompact
+            isDisabled={isSaving}
+            onPress={() => saveDraft({ allowsDuplicate: true })}
+          />
+        </Notice>
+      )}
     </>
   );
-}
-
-interface FormNoticeProps {
-  draft: Draft;
-  isSaving: boolean;
-  onSaveAnyway: () => unknown;
-}
-
-/** Stands above the fields, where the keyboard cannot cover it. */
-function FormNotice({ draft, isSaving, onSaveAnyway }: FormNoticeProps): ReactNode {
-  const { duplicateEntryName, hasSaveFailed } = draft.errors;
-  if (hasSaveFailed) return <SaveFailedNotice />;
-  if (duplicateEntryName !== undefined) {
-    return (
-      <Notice
-        tone="warning"
-        title={`This secret already exists as ${duplicateEntryName}`}
-        hint="Both entries would show the same codes."
-      >
-        <Button label="Save anyway" isCompact isDisabled={isSaving} onPress={onSaveAnyway} />
-      </Notice>
-    );
-  }
-  if (!draft.isPrefilled) return null;
-  return <Notice tone="accent" icon={CircleCheck} title="Check the name, then save." />;
 }
 
 const styles = StyleSheet.create({

@@ -136,7 +136,7 @@ const useStyles = createThemedStyles((colors) => ({
   names: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   onlyName: { flexShrink: 1 },
   // A long name leaves room for the start of the account.
-  name: { flexShrink: 0, maxWidth: '68%' },
+  name: { flexShrink: 0, maxWidth: '62%' },
   account: { flex: 1, marginTop: 1 },
   loading: { paddingVertical: 7 },
   loadingBar: { flex: 1, borderRadius: 6, backgroundColor: colors.inputFill },

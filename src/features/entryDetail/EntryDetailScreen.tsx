@@ -1,4 +1,5 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
+import type { ScrollView } from 'react-native';
 
 import type { Entry } from '../../core/entry';
 import { useAppStore } from '../../stores/storeContext';
@@ -7,6 +8,7 @@ import { Notice } from '../../ui/Notice';
 import { Row } from '../../ui/Row';
 import { ScrollScreen } from '../../ui/ScrollScreen';
 import { Section } from '../../ui/Section';
+import { useTheme } from '../../ui/theme';
 import type { LabelField } from '../LabelFields';
 import { useStackNavigation, type ScreenProps } from '../routes';
 import { useEntryActions } from '../useEntryActions';
@@ -29,13 +31,19 @@ function EntryDetail({ entry }: { entry: Entry }): ReactNode {
   const navigation = useStackNavigation();
   const { runAction } = useEntryActions();
   const secretState = useSecretState(entry.id);
+  const { isReduceMotionEnabled } = useTheme();
+  const scrollView = useRef<ScrollView>(null);
+
+  function scrollToSecretSection(offset: number): void {
+    scrollView.current?.scrollTo({ y: offset, animated: !isReduceMotionEnabled });
+  }
 
   function editField(field: LabelField): void {
     navigation.navigate('EditEntry', { entryId: entry.id, field });
   }
 
   return (
-    <ScrollScreen>
+    <ScrollScreen ref={scrollView}>
       <CodeCard entry={entry} secretState={secretState} />
       {entry.syncState === 'conflict' && (
         <Notice
@@ -54,7 +62,9 @@ function EntryDetail({ entry }: { entry: Entry }): ReactNode {
         />
         <Row label="Created" value={formatDate(entry.createdAt)} />
       </Section>
-      {secretState.status === 'ready' && <SecretSection entry={entry} secretState={secretState} />}
+      {secretState.status === 'ready' && (
+        <SecretSection entry={entry} secretState={secretState} onExpand={scrollToSecretSection} />
+      )}
       <Section>
         <Row
           label="Code not working?"

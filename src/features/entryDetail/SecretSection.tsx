@@ -24,10 +24,12 @@ const MASKED_SECRET = '•••• •••• •••• ••••';
 interface SecretSectionProps {
   entry: Entry;
   secretState: SecretState;
+  /** Called with the section's vertical offset when it shows more, which can be off screen. */
+  onExpand: (offset: number) => void;
 }
 
 /** The secret and the transfer QR code, both behind one fresh authentication. */
-export function SecretSection({ entry, secretState }: SecretSectionProps): ReactNode {
+export function SecretSection({ entry, secretState, onExpand }: SecretSectionProps): ReactNode {
   const isCaptured = useObservable(useStoreContext().services.display.isCaptured);
   const { secret, authenticate } = useAuthenticatedSecret(entry.id, secretState);
   const [isRevealed, setIsRevealed] = useState(false);
@@ -42,7 +44,19 @@ export function SecretSection({ entry, secretState }: SecretSectionProps): React
   }
 
   return (
-    <>
+    <View
+      style={styles.container}
+      onLayout={({ nativeEvent }) => {
+        if (secret !== null) onExpand(nativeEvent.layout.y);
+      }}
+    >
+      {isCaptured && (isSecretShown || isTransferShown) && (
+        <Notice
+          tone="warning"
+          icon={EyeOff}
+          title="Hidden while the screen is recorded or mirrored"
+        />
+      )}
       <Section>
         <View>
           <Row
@@ -76,14 +90,7 @@ export function SecretSection({ entry, secretState }: SecretSectionProps): React
           )}
         </View>
       </Section>
-      {isCaptured && (isSecretShown || isTransferShown) && (
-        <Notice
-          tone="warning"
-          icon={EyeOff}
-          title="Hidden while the screen is recorded or mirrored"
-        />
-      )}
-    </>
+    </View>
   );
 }
 
@@ -103,6 +110,7 @@ function SecretText({ secret }: { secret: string | null }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  container: { gap: 16 },
   secret: { fontFamily: MONOSPACE_FONT, paddingHorizontal: 16, paddingBottom: 14 },
   transfer: { alignItems: 'center', gap: 10, paddingHorizontal: 24, paddingBottom: 16 },
 });

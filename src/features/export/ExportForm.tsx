@@ -43,7 +43,11 @@ export function ExportForm(): ReactNode {
             <MissingEntriesNotice entries={step.missingEntries} />
             {step.exportableCount > 0 && (
               <Button
-                label={`Export the other ${formatEntryCount(step.exportableCount)}`}
+                label={
+                  step.exportableCount === 1
+                    ? 'Export the other entry'
+                    : `Export the other ${formatEntryCount(step.exportableCount)}`
+                }
                 icon={Share}
                 onPress={() => shareIncompleteExport(anchor.current)}
               />

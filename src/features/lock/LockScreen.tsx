@@ -36,7 +36,7 @@ export function LockScreen(): ReactNode {
       message={
         failure === 'passcodeNotSet'
           ? 'Set a device passcode in system settings to use the app'
-          : `Use ${methods} to see your\u00A0codes.`
+          : `Use ${methods}\nto see your codes.`
       }
     >
       <Button

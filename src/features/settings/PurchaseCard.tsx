@@ -24,7 +24,7 @@ export function PurchaseCard(): ReactNode {
     expired: 'Trial ended',
     purchased: 'Unlocked',
   };
-  const offer = price === null ? 'One purchase, no subscription' : `${price}, no subscription`;
+  const offer = price === null ? 'No subscription' : `${price}, no subscription`;
   const pendingText = activity === 'awaitingApproval' ? AWAITING_APPROVAL_MESSAGE.title : offer;
   const isPurchased = access === 'purchased';
 

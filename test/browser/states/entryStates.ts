@@ -155,7 +155,6 @@ export const DETAIL_STATES: ScreenState[] = [
     name: 'detail-transfer',
     async setUp(page) {
       await openDetail(page, 'Discord', 'Transfer QR code, Show');
-      await page.getByText('Scan this with').scrollIntoViewIfNeeded();
     },
     expectedText: 'Scan this with',
   },
@@ -164,7 +163,6 @@ export const DETAIL_STATES: ScreenState[] = [
     async setUp(page) {
       await openDetail(page, 'Discord', 'Secret, Show', 'Secret, Reveal');
       await page.evaluate(() => window.fakeServices.display.isCaptured.setValue(true));
-      await page.getByText('Hidden while').scrollIntoViewIfNeeded();
     },
     expectedText: 'Hidden while',
   },

@@ -2,6 +2,8 @@ import type { BrowserContextOptions, Page } from '@playwright/test';
 
 import type { PreviewOptions } from '../../../dev/previewOptions';
 
+export const LARGEST_FONT_SCALE = 3.571;
+
 export const VIEWPORTS = {
   smallPhone: { width: 320, height: 568 },
   phone: { width: 393, height: 852 },
