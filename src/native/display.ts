@@ -7,13 +7,27 @@ import type { Observable } from '../services/subscription';
 import { createObservable } from './observable';
 import { subscribeToSystemEvent } from './systemEvent';
 
+/**
+ * The size comes from the module. `Dimensions` observes only the window that was key when it
+ * started, which can be none, and then misses every resize in Split View and on a Mac.
+ */
 function observeWindowMetrics(): Observable<WindowMetrics> {
-  const windowMetrics = createObservable<WindowMetrics>(Dimensions.get('window'));
-  Dimensions.addEventListener('change', (dimensions) => {
-    if (!shallow(dimensions.window, windowMetrics.getValue())) {
-      windowMetrics.setValue(dimensions.window);
-    }
-  });
+  const { width, height, fontScale } = Dimensions.get('window');
+  const windowMetrics = createObservable<WindowMetrics>({ width, height, fontScale });
+
+  function updateMetrics(changes: Partial<WindowMetrics> | undefined): void {
+    const nextMetrics = { ...windowMetrics.getValue(), ...changes };
+    if (!shallow(nextMetrics, windowMetrics.getValue())) windowMetrics.setValue(nextMetrics);
+  }
+  function refreshSize(): void {
+    void device.getWindowSize().then(updateMetrics);
+  }
+
+  Dimensions.addEventListener('change', (dimensions) =>
+    updateMetrics({ fontScale: dimensions.window.fontScale }),
+  );
+  subscribeToSystemEvent('windowSizeChange', refreshSize);
+  refreshSize();
   return windowMetrics;
 }
 
