@@ -40,8 +40,16 @@ test('reports each change once', () => {
   expect(listener.mock.calls).toEqual([['active'], ['inactive']]);
 });
 
-test('releases the overlay when the lock screen has rendered', () => {
+test('keeps the overlay during the task that renders the lock screen', () => {
   createAppLifecycle().notifyLockScreenRendered();
+
+  expect(presentation.notifyLockScreenRendered).not.toHaveBeenCalled();
+});
+
+test('releases the overlay in the task after the lock screen has rendered', () => {
+  createAppLifecycle().notifyLockScreenRendered();
+
+  jest.advanceTimersByTime(0);
 
   expect(presentation.notifyLockScreenRendered).toHaveBeenCalledTimes(1);
 });

@@ -10,6 +10,14 @@ function toAppStatus(appState: string | null | undefined): AppStatus {
   return appState === 'active' || appState === 'background' ? appState : 'inactive';
 }
 
+/**
+ * React Native mounts a render at the end of its task, after the effects have run. Releasing the
+ * overlay within that task could uncover the previous screen for a frame.
+ */
+function releaseOverlayAfterMount(): void {
+  setTimeout(() => presentation.notifyLockScreenRendered(), 0);
+}
+
 export function createAppLifecycle(): AppLifecycle {
   const status = createObservable(toAppStatus(AppState.currentState));
   let overlayTimer: ReturnType<typeof setTimeout> | undefined;
@@ -24,5 +32,5 @@ export function createAppLifecycle(): AppLifecycle {
     status.setValue(toAppStatus(appState));
   });
 
-  return { status, notifyLockScreenRendered: () => presentation.notifyLockScreenRendered() };
+  return { status, notifyLockScreenRendered: releaseOverlayAfterMount };
 }
