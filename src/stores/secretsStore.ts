@@ -62,7 +62,8 @@ export function createSecretsStore(
   const limitReads = pLimit(MAX_CONCURRENT_READS);
 
   function isUnlocked(): boolean {
-    return lockStore.getState().status === 'unlocked';
+    // The signal aborts before the status changes.
+    return lockStore.getState().unlockSignal?.aborted === false;
   }
 
   function notifySubscribers(): void {

@@ -51,8 +51,10 @@ async function applyUserAction(device: SimulatedDevice, history: History, action
 
 function applyKeychainAction(device: SimulatedDevice, history: History, action: Action): void {
   const { keychain } = device.iCloud;
-  history.hasSilentKeychainChange = true;
-  if (action.type === 'setDelivery') return keychain.setDelivery(device.state, action.delivery);
+  if (action.type === 'setDelivery') {
+    history.hasDelayedKeychain ||= action.delivery !== 'immediate';
+    return keychain.setDelivery(device.state, action.delivery);
+  }
 
   const id = selectEntryId(device, history, action);
   if (id === undefined) return;
@@ -61,6 +63,7 @@ function applyKeychainAction(device: SimulatedDevice, history: History, action: 
   }
   const secret = createSecret(history.takeSerialNumber());
   history.secretsById.get(id)?.push(secret);
+  history.hasForeignKeychainWrite = true;
   device.replaceSharedSecret(id, secret);
 }
 
@@ -95,7 +98,7 @@ export function applyAction(device: SimulatedDevice, history: History, action: A
     case 'setConnected':
       return services.network.setConnected(action.isConnected);
     case 'setAccount':
-      if (!action.shouldRemoveItems) history.hasSilentKeychainChange = true;
+      if (!action.shouldRemoveItems) history.hasForeignKeychainWrite = true;
       return services.cloudDatabase.setAccount(action.accountId, action);
     case 'skewClock':
       state.clockOffsetMs = action.offsetMs;

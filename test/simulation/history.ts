@@ -21,9 +21,15 @@ export class History {
   readonly secretsById = new Map<string, string[]>();
   /** The ids that a user asked to delete, whether or not the request succeeded. */
   readonly deletedIds = new Set<string>();
-  /** A synchronizable item may have changed without an event that a running app can observe. */
-  hasSilentKeychainChange = false;
+  /** A synchronizable item was replaced, or moved to another account, from outside the app. */
+  hasForeignKeychainWrite = false;
+  hasDelayedKeychain = false;
   private lastSerialNumber = 0;
+
+  /** Returns `true` if a synchronizable item may have changed without an event for the app. */
+  hasSilentKeychainChange(): boolean {
+    return this.hasForeignKeychainWrite || (this.hasDelayedKeychain && this.deletedIds.size > 0);
+  }
 
   takeSerialNumber(): number {
     this.lastSerialNumber += 1;

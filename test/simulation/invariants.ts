@@ -84,8 +84,12 @@ export function checkSafety(device: SimulatedDevice, history: History): void {
   }
 }
 
-/** Checks an idle device after faults have stopped. */
-export function checkIdleDevice(device: SimulatedDevice, history: History): void {
+/** Checks an idle device after faults have stopped. Only a launch notices a silent change. */
+export function checkIdleDevice(
+  device: SimulatedDevice,
+  history: History,
+  { hasRelaunched }: { hasRelaunched: boolean },
+): void {
   const { label } = device;
   for (const { id, secret } of getLiveSecrets(device)) {
     const code = getShownCode(device, id);
@@ -95,7 +99,7 @@ export function checkIdleDevice(device: SimulatedDevice, history: History): void
 
   const hasRecords = containsRecords(getZoneRecords(device), device.readRecords());
   history.check(4, hasRecords, `${label} is up to date, but iCloud lacks a record`);
-  if (history.hasSilentKeychainChange) return;
+  if (!hasRelaunched && history.hasSilentKeychainChange()) return;
   for (const { id, secret } of getLiveSecrets(device)) {
     const hasSecret = getServerSecret(device, id) === secret;
     history.check(4, hasSecret, `${label} is up to date, but iCloud lacks a secret`);

@@ -51,30 +51,33 @@ function weigh(weight: number, fields: Record<string, fc.Arbitrary<unknown>>) {
 const { constant, constantFrom } = fc;
 const entryIndex = fc.nat(4);
 
-const actionArbitrary = fc.oneof(
-  { withCrossShrink: true },
+const LAUNCH_AND_CONSENT_ACTIONS = [
   weigh(14, { type: constant('add') }),
-  weigh(7, { type: constant('rename'), entryIndex }),
-  weigh(6, { type: constant('delete'), entryIndex }),
-  weigh(4, { type: constant('restore'), entryIndex }),
-  weigh(1, { type: constant('purge'), entryIndex }),
   weigh(7, { type: constant('setSyncEnabled'), isEnabled: constantFrom(true, true, false) }),
-  weigh(3, { type: constant('lock'), isDeviceLocked: fc.boolean() }),
-  weigh(4, { type: constant('unlock') }),
-  weigh(5, { type: constant('setConnected'), isConnected: constantFrom(true, true, false) }),
   weigh(5, {
     type: constant('setAccount'),
     accountId: constantFrom(DEFAULT_ACCOUNT_ID, ...ACCOUNT_IDS, null),
     shouldRemoveItems: constantFrom(true, true, false),
   }),
-  weigh(3, {
-    type: constant('skewClock'),
-    offsetMs: constantFrom(0, -MINUTE_MS, MINUTE_MS, -40 * DAY_MS, 40 * DAY_MS),
-  }),
   weigh(5, { type: constant('relaunch') }),
   weigh(4, { type: constant('reinstall') }),
   weigh(2, { type: constant('backUp') }),
   weigh(2, { type: constant('restoreBackup') }),
+];
+
+const ALL_ACTIONS = [
+  ...LAUNCH_AND_CONSENT_ACTIONS,
+  weigh(7, { type: constant('rename'), entryIndex }),
+  weigh(6, { type: constant('delete'), entryIndex }),
+  weigh(4, { type: constant('restore'), entryIndex }),
+  weigh(1, { type: constant('purge'), entryIndex }),
+  weigh(3, { type: constant('lock'), isDeviceLocked: fc.boolean() }),
+  weigh(4, { type: constant('unlock') }),
+  weigh(5, { type: constant('setConnected'), isConnected: constantFrom(true, true, false) }),
+  weigh(3, {
+    type: constant('skewClock'),
+    offsetMs: constantFrom(0, -MINUTE_MS, MINUTE_MS, -40 * DAY_MS, 40 * DAY_MS),
+  }),
   weigh(2, { type: constant('expireToken') }),
   weigh(2, {
     type: constant('loseZone'),
@@ -87,7 +90,7 @@ const actionArbitrary = fc.oneof(
   }),
   weigh(2, { type: constant('deliverSecret'), entryIndex }),
   weigh(4, { type: constant('changeSharedSecret'), entryIndex }),
-);
+];
 
 const faultArbitrary: fc.Arbitrary<FaultPlan> = fc.record(
   {
@@ -108,15 +111,26 @@ const faultArbitrary: fc.Arbitrary<FaultPlan> = fc.record(
   { noNullPrototype: true },
 );
 
-const operationArbitrary: fc.Arbitrary<Operation> = fc.record(
-  {
-    deviceIndex: constantFrom(0, 0, 1, 1, 2),
-    action: actionArbitrary,
-    fault: fc.option(faultArbitrary, { nil: undefined, freq: 2 }),
-    stepCount: fc.option(fc.nat(25), { nil: undefined, freq: 2 }),
-    waitMs: constantFrom(SECOND_MS, SECOND_MS, 10 * SECOND_MS),
-  },
-  { noNullPrototype: true },
-);
+function createRunArbitrary(
+  deviceIndexes: number[],
+  actions: typeof ALL_ACTIONS,
+): fc.Arbitrary<Operation[]> {
+  const operationArbitrary = fc.record(
+    {
+      deviceIndex: constantFrom(...deviceIndexes),
+      action: fc.oneof({ withCrossShrink: true }, ...actions),
+      fault: fc.option(faultArbitrary, { nil: undefined, freq: 2 }),
+      stepCount: fc.option(fc.nat(25), { nil: undefined, freq: 2 }),
+      waitMs: constantFrom(SECOND_MS, SECOND_MS, 10 * SECOND_MS),
+    },
+    { noNullPrototype: true },
+  );
+  return fc.array(operationArbitrary, { maxLength: 50, size: 'max' });
+}
 
-export const operationsArbitrary = fc.array(operationArbitrary, { maxLength: 50, size: 'max' });
+/** Some runs stay on one device, so that consecutive faults in its launch and settings are likely. */
+export const operationsArbitrary = fc.oneof(
+  { weight: 3, arbitrary: createRunArbitrary([0, 0, 1, 1, 2], ALL_ACTIONS) },
+  { weight: 1, arbitrary: createRunArbitrary([0], ALL_ACTIONS) },
+  { weight: 1, arbitrary: createRunArbitrary([0], LAUNCH_AND_CONSENT_ACTIONS) },
+);

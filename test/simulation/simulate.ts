@@ -18,6 +18,9 @@ import { SimulatedDevice, type Environment } from './simulatedDevice';
 /** Longer than the longest backoff, so that a throttled or polling device runs again. */
 const RETRY_WINDOW_MS = MINUTE_MS + SECOND_MS;
 
+/** These follow a termination directly, with no launch in between that could repair its effects. */
+const LAUNCH_ACTION_TYPES = ['relaunch', 'reinstall', 'restoreBackup'];
+
 function observeDevices(devices: readonly SimulatedDevice[], { history }: Environment): void {
   for (const device of devices) recordFirstSecrets(device, history);
   for (const device of devices) {
@@ -35,12 +38,13 @@ function restartIfTerminated(device: SimulatedDevice): void {
 async function runOperation(device: SimulatedDevice, operation: Operation, history: History) {
   const { action, fault, stepCount, waitMs = SECOND_MS } = operation;
   if (fault) device.faultPlans.push({ ...fault });
-  if (!device.services.appProcess.isRunning()) {
+  const isLaunch = LAUNCH_ACTION_TYPES.includes(action.type);
+  if (!isLaunch && !device.services.appProcess.isRunning()) {
     restartIfTerminated(device);
     await device.scheduler.settle();
     recordFirstSecrets(device, history);
   }
-  if (device.services.appProcess.isRunning()) applyAction(device, history, action);
+  if (isLaunch || device.services.appProcess.isRunning()) applyAction(device, history, action);
   if (stepCount === undefined) await device.scheduler.advanceTime(waitMs);
   else await device.scheduler.runSteps(stepCount);
 }
@@ -85,10 +89,9 @@ async function checkAfterRelaunch(devices: readonly SimulatedDevice[], environme
   const secretsByDevice = new Map(devices.map((device) => [device, getLiveSecrets(device)]));
   for (const device of devices) await device.relaunch();
   await scheduler.advanceTime(RETRY_WINDOW_MS);
-  history.hasSilentKeychainChange = false;
   observeDevices(devices, environment);
   for (const device of devices) {
-    checkIdleDevice(device, history);
+    checkIdleDevice(device, history, { hasRelaunched: true });
     checkSavedSecrets(device, history);
   }
 
@@ -123,15 +126,16 @@ export async function simulate(operations: readonly Operation[]): Promise<Violat
 
   for (const operation of operations) {
     const device = devices[operation.deviceIndex];
-    if (!device)
+    if (!device) {
       throw new Error(`Expected deviceIndex < ${DEVICE_COUNT}, received ${operation.deviceIndex}`);
+    }
     await runOperation(device, operation, history);
     observeDevices(devices, environment);
   }
 
   await stopFaults(devices, environment);
   observeDevices(devices, environment);
-  for (const device of devices) checkIdleDevice(device, history);
+  for (const device of devices) checkIdleDevice(device, history, { hasRelaunched: false });
   await checkAfterRelaunch(devices, environment);
 
   for (const device of devices) device.uninstall();
