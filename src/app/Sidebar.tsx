@@ -31,7 +31,7 @@ export function Sidebar({ selectedTab, onSelect }: SidebarProps): ReactNode {
           Authenticator
         </Text>
       </View>
-      <View role="tablist" style={styles.items}>
+      <View style={styles.items}>
         {TAB_NAMES.map((tabName) => {
           const Icon = TAB_ICONS[tabName];
           const isSelected = tabName === selectedTab;
@@ -39,9 +39,8 @@ export function Sidebar({ selectedTab, onSelect }: SidebarProps): ReactNode {
           return (
             <Touchable
               key={tabName}
-              role="tab"
               label={tabName}
-              aria-selected={isSelected}
+              accessibilityState={{ selected: isSelected }}
               feedback="fill"
               style={[styles.item, isSelected && styles.selectedItem]}
               onPress={() => onSelect(tabName)}

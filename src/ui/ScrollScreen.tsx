@@ -26,7 +26,7 @@ export function ScrollScreen({
       automaticallyAdjustKeyboardInsets
       keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
-      // Full Keyboard Access can then scroll a screen that has only text.
+      // A scrolling region needs a focusable element for keyboard users (WCAG 2.1.1).
       tabIndex={0}
       style={{ marginTop: hasHeader ? 0 : insets.top }}
       contentContainerStyle={[

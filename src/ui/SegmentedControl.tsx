@@ -19,13 +19,12 @@ export function SegmentedControl<Value>({
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
   return (
-    <View role="tablist" style={styles.track}>
+    <View style={styles.track}>
       {options.map(({ value, label }) => (
         <Touchable
           key={label}
-          role="tab"
           label={label}
-          aria-selected={value === selectedValue}
+          accessibilityState={{ selected: value === selectedValue }}
           style={styles.segment}
           onPress={() => onSelect(value)}
         >

@@ -14,7 +14,7 @@ export function SwitchRow({ isOn, onChange, ...row }: SwitchRowProps): ReactNode
       {...row}
       accessory={
         <Switch
-          aria-label={row.label}
+          accessibilityLabel={row.label}
           value={isOn}
           onValueChange={(value) => void onChange(value)}
         />

@@ -37,8 +37,9 @@ export function Touchable({
       role="button"
       aria-label={label}
       onPress={() => void onPress()}
-      onHoverIn={() => setIsHovered(true)}
-      onHoverOut={() => setIsHovered(false)}
+      // On iOS, Pressable does not call `onHoverIn`.
+      onPointerEnter={({ nativeEvent }) => setIsHovered(nativeEvent.pointerType !== 'touch')}
+      onPointerLeave={() => setIsHovered(false)}
       style={({ pressed }) => [
         styles.base,
         isHovered && hoveredStyle,

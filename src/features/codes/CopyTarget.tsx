@@ -60,7 +60,7 @@ export function CopyTarget({
   return (
     <Pressable
       role="button"
-      aria-label={[entry.name, entry.accountName, conflictText, spokenCode]
+      accessibilityLabel={[entry.name, entry.accountName, conflictText, spokenCode]
         .filter(Boolean)
         .join(', ')}
       accessibilityActions={ACCESSIBILITY_ACTIONS}

@@ -62,7 +62,7 @@ export const EntryRow = memo(function EntryRow({
           )}
           <Pressable
             role="button"
-            aria-label={`Details of ${formatEntryTitle(entry)}`}
+            accessibilityLabel={`Details of ${formatEntryTitle(entry)}`}
             style={({ pressed }) => [
               styles.details,
               { width: layout.detailsWidth },

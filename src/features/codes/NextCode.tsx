@@ -38,7 +38,7 @@ export function NextCode({ entryId, getCode, layout }: NextCodeProps): ReactNode
     <FadeIn style={[styles.container, position, { right: layout.detailsWidth }]}>
       <Pressable
         role="button"
-        aria-label={`Copy next code, ${spellCharacters(code)}`}
+        accessibilityLabel={`Copy next code, ${spellCharacters(code)}`}
         style={({ pressed }) => [styles.button, pressed && styles.pressed]}
         onPress={() => void copyCode(entryId, nextTimeStep)}
       >

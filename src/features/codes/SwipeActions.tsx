@@ -94,7 +94,7 @@ function SwipeButton({ label, icon: Glyph, color, onPress }: SwipeButtonProps): 
   return (
     <Pressable
       role="button"
-      aria-label={label}
+      accessibilityLabel={label}
       style={({ pressed }) => [
         styles.button,
         { backgroundColor: colors[color] },

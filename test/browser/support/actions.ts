@@ -19,7 +19,8 @@ export async function pressSystemButton(page: Page, name: string): Promise<void>
 }
 
 export async function selectTab(page: Page, name: string): Promise<void> {
-  await page.getByRole('tab', { name, exact: true }).click();
+  // The items of the sidebar and of a segmented control are buttons.
+  await page.getByRole('tab', { name, exact: true }).or(getButton(page, name)).click();
 }
 
 export async function fillField(page: Page, name: string, text: string): Promise<void> {
