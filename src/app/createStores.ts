@@ -23,12 +23,12 @@ export function createStores(services: Services): StoreContextValue {
   const entitlement = createEntitlementStore(services, lock);
   const list = createListStore(services.clock, lock);
   const toast = createToastStore(services.clock);
-  const baseStores = { ...dataStores, entitlement, list, lock, toast };
+  const draft = createDraftStore(services, { entries: dataStores.entries, list });
+  const baseStores = { ...dataStores, draft, entitlement, list, lock, toast };
   const stores: Stores = {
     ...baseStores,
     copy: createCopyStore(services, baseStores, dialogs),
     countdown: createCountdownStore(services.clock, lock),
-    draft: createDraftStore(services, baseStores),
     export: createExportStore(services, baseStores),
     purchase: createPurchaseStore(services, entitlement),
   };

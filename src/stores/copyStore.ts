@@ -21,7 +21,10 @@ export interface CopyState {
   copiedCode: CopiedCode | null;
   /** Copies the code of `timeStep`, or the current code if it is omitted. */
   copyCode: (entryId: string, timeStep?: number) => Promise<void>;
-  /** Copies if the setting is on: the next code if the current one is about to expire. */
+  /**
+   * Copies if the setting is on and Add Entry is closed: the next code if the current one is about
+   * to expire.
+   */
   autoCopyCode: (entryId: string) => Promise<void>;
 }
 
@@ -29,7 +32,7 @@ export type CopyStore = StoreApi<CopyState>;
 
 export function createCopyStore(
   { clipboard, clock, haptics }: Pick<Services, 'clipboard' | 'clock' | 'haptics'>,
-  stores: Pick<Stores, 'entitlement' | 'lock' | 'secrets' | 'settings' | 'toast'>,
+  stores: Pick<Stores, 'draft' | 'entitlement' | 'lock' | 'secrets' | 'settings' | 'toast'>,
   dialogs: DialogActions,
 ): CopyStore {
   return createStore<CopyState>((set) => {
@@ -37,10 +40,13 @@ export function createCopyStore(
       set({ copiedCode }),
     );
 
-    /** `selectTimeStep` receives the time after the secret has loaded, which can take a while. */
+    /**
+     * `selectTimeStep` is called after the secret has loaded, which can take a while. It returns
+     * `null` to copy nothing.
+     */
     async function writeCode(
       entryId: string,
-      selectTimeStep: (unixSeconds: number) => number,
+      selectTimeStep: (unixSeconds: number) => number | null,
     ): Promise<void> {
       const { unlockSignal } = stores.lock.getState();
       const secretState = await stores.secrets.getState().loadSecretState(entryId);
@@ -49,6 +55,7 @@ export function createCopyStore(
       if (!isAllowed || secretState.status !== 'ready') return;
 
       const timeStep = selectTimeStep(getUnixSeconds(clock));
+      if (timeStep === null) return;
       const isCopied = await dialogs.reportFailure(
         clipboard.writeExpiringText(secretState.getCode(timeStep), CLIPBOARD_EXPIRY_SECONDS),
         'Couldn’t copy the code',
@@ -59,12 +66,17 @@ export function createCopyStore(
       stores.toast.getState().showToast('Copied');
     }
 
+    function selectAutoCopyTimeStep(unixSeconds: number): number | null {
+      // With Add Entry open, the clipboard may hold the secret that the user is about to paste.
+      return stores.draft.getState().draft === null ? getAutoCopyTimeStep(unixSeconds) : null;
+    }
+
     return {
       copiedCode: null,
       copyCode: (entryId, timeStep) =>
         writeCode(entryId, (unixSeconds) => timeStep ?? getTimeStep(unixSeconds)),
       async autoCopyCode(entryId) {
-        if (stores.settings.getState().autoCopy) await writeCode(entryId, getAutoCopyTimeStep);
+        if (stores.settings.getState().autoCopy) await writeCode(entryId, selectAutoCopyTimeStep);
       },
     };
   });

@@ -13,8 +13,10 @@ export interface DraftState {
   isSaving: boolean;
   /** Keeps the values of an open draft. The default mode is Scan, or Manual on a Mac. */
   openDraft: (mode?: DraftMode) => void;
-  /** Opens the form with the `values` of a QR code or link. */
+  /** Opens the form with the `values` of a QR code. Typed text stays where the code has none. */
   openPrefilledDraft: (values: EntryFormValues) => void;
+  /** Opens the form with the `values` of a link, and nothing of an open draft. */
+  replaceDraft: (values: EntryFormValues) => void;
   changeField: (field: DraftField, text: string) => void;
   pasteSecret: () => Promise<void>;
   saveDraft: (options?: { allowsDuplicate: boolean }) => Promise<void>;
@@ -39,8 +41,11 @@ export function createDraftStore(
 
     async function pasteSecret(): Promise<void> {
       const text = await clipboard.readText().catch(() => '');
-      if (text.trim() === '') showErrors({ secret: { code: 'emptyClipboard' } });
-      else updateDraft((draft) => changeDraftField(draft, 'secret', text));
+      if (text.trim() === '') {
+        showErrors({ ...get().draft?.errors, secret: { code: 'emptyClipboard' } });
+      } else {
+        updateDraft((draft) => changeDraftField(draft, 'secret', text));
+      }
     }
 
     async function addEntry(newEntry: NewEntry, allowsDuplicate: boolean): Promise<void> {
@@ -82,7 +87,9 @@ export function createDraftStore(
         const draft = get().draft ?? { ...EMPTY_DRAFT, mode: deviceInfo.isMac ? 'manual' : 'scan' };
         set({ draft: { ...draft, mode: mode ?? draft.mode } });
       },
-      openPrefilledDraft: (values) => set({ draft: prefillDraft(EMPTY_DRAFT, values) }),
+      openPrefilledDraft: (values) =>
+        set({ draft: prefillDraft(get().draft ?? EMPTY_DRAFT, values) }),
+      replaceDraft: (values) => set({ draft: prefillDraft(EMPTY_DRAFT, values) }),
       changeField: (field, text) => updateDraft((draft) => changeDraftField(draft, field, text)),
       pasteSecret,
       saveDraft,

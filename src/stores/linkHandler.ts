@@ -23,9 +23,9 @@ export function createLinkHandler(
     return dialogs.showMessage({ title, message: hint });
   }
 
-  async function confirmReplacement(secret: string): Promise<boolean> {
+  async function confirmReplacement(): Promise<boolean> {
     const { draft } = stores.draft.getState();
-    if (draft === null || !hasDraftInput(draft) || draft.values.secret === secret) return true;
+    if (draft === null || !hasDraftInput(draft)) return true;
     return dialogs.askConfirmation({
       title: 'Replace the entry you were adding?',
       message: 'It has not been saved. This link is for another one.',
@@ -38,9 +38,10 @@ export function createLinkHandler(
     if (isFileUrl(url)) return showRejection({ code: 'bulkImport' });
     const uri = parseEntryUri(url);
     if (!uri.ok) return showRejection(uri.error);
-    if (await confirmReplacement(uri.value.secret)) {
-      stores.draft.getState().openPrefilledDraft(uri.value);
-    }
+    const { draft, openDraft, replaceDraft } = stores.draft.getState();
+    // The link of the open draft must not undo the user's edits.
+    if (draft?.values.secret === uri.value.secret) openDraft('manual');
+    else if (await confirmReplacement()) replaceDraft(uri.value);
   }
 
   function receiveUrl(url: string | null): void {

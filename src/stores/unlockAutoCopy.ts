@@ -19,13 +19,12 @@ function waitUntil<State>(
 
 /** Auto-copies the code if the unlock of `signal` opens a list with exactly one entry. */
 export async function autoCopyOnlyEntry(
-  stores: Pick<Stores, 'copy' | 'draft' | 'entitlement' | 'entries'>,
+  stores: Pick<Stores, 'copy' | 'entitlement' | 'entries'>,
   signal: AbortSignal,
 ): Promise<void> {
   await waitUntil(stores.entitlement, ({ access }) => access !== 'loading');
   await waitUntil(stores.entries, ({ loadStatus }) => loadStatus !== 'loading');
-  // With Add Entry open, the clipboard may hold the secret that the user is about to paste.
-  if (signal.aborted || stores.draft.getState().draft !== null) return;
+  if (signal.aborted) return;
   const [firstEntry, secondEntry] = stores.entries.getState().entries;
   if (firstEntry && !secondEntry) await stores.copy.getState().autoCopyCode(firstEntry.id);
 }
