@@ -19,7 +19,7 @@ export interface FakeQrScanner extends QrScanner {
   setCameraAccess: (access: CameraAccess) => void;
   /** Answers `granted` by default. */
   permissionAlert: SystemPrompt<'camera', 'granted' | 'denied'>;
-  /** Stays open by default. */
+  /** Stays open by default. Resolves `cancelled` when the dialogs are dismissed. */
   imagePicker: SystemPrompt<'image', ImageScanResult>;
   /** Puts QR codes in front of the camera, which reports them at once and then in every frame. */
   showCodes: (...texts: string[]) => void;
@@ -71,7 +71,9 @@ export function createFakeQrScanner(
     return null;
   }
 
-  dialogs.onDismissAll(imagePicker.dismiss);
+  dialogs.onDismissAll(() => {
+    while (imagePicker.openRequest.getValue() !== null) imagePicker.answer({ status: 'cancelled' });
+  });
 
   return {
     CameraView,
