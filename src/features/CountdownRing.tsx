@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PERIOD_SECONDS } from '../core/totp';
+import { formatSecondsLeft } from '../ui/format';
 import { Ring } from '../ui/Ring';
 import { Text } from '../ui/Text';
 import { useTheme } from '../ui/theme';
@@ -16,7 +17,7 @@ export function CountdownRing({ size }: { size: number }): ReactNode {
   const isUrgent = remainingSeconds <= MAX_URGENT_SECONDS;
 
   return (
-    <View>
+    <View accessible role="progressbar" aria-label={formatSecondsLeft(remainingSeconds)}>
       <Ring
         fraction={remainingSeconds / PERIOD_SECONDS}
         color={isUrgent ? colors.danger : colors.accent}

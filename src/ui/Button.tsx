@@ -44,7 +44,7 @@ export function Button({
   isDisabled = false,
   ref,
 }: ButtonProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const { foreground, background } = VARIANTS[variant];
   const textVariant = variant === 'plain' ? 'body' : 'headline';
 
@@ -63,7 +63,7 @@ export function Button({
       onPress={onPress}
     >
       {isBusy && <Spinner color={foreground} />}
-      {!isBusy && icon && <Icon icon={icon} color={foreground} size={20} />}
+      {!isBusy && !isLargeText && icon && <Icon icon={icon} color={foreground} size={20} />}
       <Text
         variant={isCompact ? 'label' : textVariant}
         color={foreground}

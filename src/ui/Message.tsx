@@ -7,22 +7,23 @@ import { useTheme } from './theme';
 export interface MessageProps {
   illustration: ReactNode;
   title: string;
+  /** A line break is dropped at the accessibility text sizes, where lines wrap elsewhere. */
   message: string;
 }
 
 /** A centered illustration, heading and explanation. */
 export function Message({ illustration, title, message }: MessageProps): ReactNode {
-  const { isShort } = useTheme();
+  const { isLargeText, isShort } = useTheme();
   return (
     <View style={styles.container}>
       <View aria-hidden style={isShort ? styles.shortIllustration : styles.illustration}>
         {illustration}
       </View>
-      <Text variant="heading" role="heading" isCentered>
+      <Text variant={isShort ? 'subheading' : 'heading'} role="heading" isCentered>
         {title}
       </Text>
       <Text color="secondaryText" isCentered>
-        {message}
+        {isLargeText ? message.replaceAll('\n', ' ') : message}
       </Text>
     </View>
   );

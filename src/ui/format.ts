@@ -19,3 +19,7 @@ export function formatDate(isoTime: string): string {
 export function formatDaysLeft(daysLeft: number): string {
   return `${formatCount(daysLeft, 'day')} left`;
 }
+
+export function formatSecondsLeft(secondsLeft: number): string {
+  return `${formatCount(secondsLeft, 'second')} left`;
+}

@@ -79,7 +79,7 @@ export function CameraPanel({ isPaused, onScan }: CameraPanelProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  panel: { ...getRoundedStyle(24), flexGrow: 1, minHeight: 220, overflow: 'hidden' },
+  panel: { ...getRoundedStyle(24), flexGrow: 1, minHeight: 200, overflow: 'hidden' },
   camera: { backgroundColor: FIXED_COLORS.cameraBackground },
   explanation: { justifyContent: 'center', gap: 20, padding: 20 },
 });

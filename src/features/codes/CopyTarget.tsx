@@ -5,7 +5,7 @@ import { Pressable } from 'react-native-gesture-handler';
 import type { Entry } from '../../core/entry';
 import type { SecretState } from '../../stores/secretsStore';
 import { useAppStore } from '../../stores/storeContext';
-import { formatCount } from '../../ui/format';
+import { formatSecondsLeft } from '../../ui/format';
 import { createThemedStyles } from '../../ui/theme';
 import { getMissingSecretText, spellCharacters, UNREADABLE_SECRET_TEXT } from '../entryText';
 import { useRemainingSeconds, useTimeStep } from '../useCountdown';
@@ -19,7 +19,7 @@ function useSpokenCode(secretState: SecretState): string {
   const isSyncEnabled = useAppStore('sync', (state) => state.isEnabled);
   switch (secretState.status) {
     case 'ready':
-      return `${spellCharacters(secretState.getCode(timeStep))}, ${formatCount(remainingSeconds, 'second')} left`;
+      return `${spellCharacters(secretState.getCode(timeStep))}, ${formatSecondsLeft(remainingSeconds)}`;
     case 'loading':
       return 'Loading';
     case 'missing':

@@ -22,7 +22,7 @@ export interface RowLayout {
 }
 
 const REGULAR_SIZES = { padding: 16, iconSize: 44, iconGap: 14, ringSize: 36, detailsWidth: 70 };
-const COMPACT_SIZES = { padding: 12, iconSize: 36, iconGap: 10, ringSize: 32, detailsWidth: 60 };
+const COMPACT_SIZES = { padding: 12, iconSize: 36, iconGap: 10, ringSize: 32, detailsWidth: 64 };
 const STACKED_SIZES = { padding: 16, iconSize: 52, iconGap: 8, ringSize: 52, detailsWidth: 100 };
 
 /** Returns the sizes with which a whole code, and the next one, fit on one line of a card. */

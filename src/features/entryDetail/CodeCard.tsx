@@ -10,7 +10,6 @@ import { useAppStore } from '../../stores/storeContext';
 import { EntryIcon } from '../../ui/brandIcons/EntryIcon';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { formatCount } from '../../ui/format';
 import { Notice } from '../../ui/Notice';
 import { Spinner } from '../../ui/Spinner';
 import { Text } from '../../ui/Text';
@@ -20,7 +19,7 @@ import { Touchable } from '../../ui/Touchable';
 import { CODE_WIDTH_RATIO, CodeText } from '../CodeText';
 import { CountdownRing } from '../CountdownRing';
 import { getMissingSecretText, spellCharacters, UNREADABLE_SECRET_TEXT } from '../entryText';
-import { useCopiedTimeStep, useRemainingSeconds, useTimeStep } from '../useCountdown';
+import { useCopiedTimeStep, useTimeStep } from '../useCountdown';
 
 const CARD_PADDING = 16;
 const CODE_FONT_SIZE = 50;
@@ -85,7 +84,6 @@ function Codes(props: { entryId: string; getCode: (timeStep: number) => string }
   const { entryId, getCode } = props;
   const { contentWidth, fontScale, isLargeText } = useTheme();
   const timeStep = useTimeStep();
-  const remainingSeconds = useRemainingSeconds();
   const copiedTimeStep = useCopiedTimeStep(entryId);
   const copyCode = useAppStore('copy', (state) => state.copyCode);
   const code = getCode(timeStep);
@@ -105,13 +103,7 @@ function Codes(props: { entryId: string; getCode: (timeStep: number) => string }
         />
       </View>
       <View style={styles.countdown}>
-        <View
-          accessible
-          role="timer"
-          aria-label={`${formatCount(remainingSeconds, 'second')} left`}
-        >
-          <CountdownRing size={isLargeText ? 52 : 36} />
-        </View>
+        <CountdownRing size={isLargeText ? 52 : 36} />
         <Touchable
           label={`Copy next code, ${spellCharacters(nextCode)}`}
           style={styles.nextCode}
