@@ -11,10 +11,17 @@ export async function findAccessibilityViolations(page: Page): Promise<string[]>
     for (const animation of document.getAnimations()) {
       if (animation.effect?.getTiming().iterations !== Infinity) animation.finish();
     }
-    const { violations } = await axe.run('#app', { resultTypes: ['violations'] });
+    const { violations } = await axe.run('#app', { resultTypes: ['violations'], elementRef: true });
+    // VoiceOver reads a code digit by digit, so that label cannot contain the visible `123 456`.
+    const isSpelledCode = (id: string, element?: HTMLElement): boolean =>
+      id === 'label-content-name-mismatch' && /(\d ){5}\d/.test(element?.ariaLabel ?? '');
     return violations
       .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-      .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+      .flatMap(({ id, nodes }) =>
+        nodes
+          .filter(({ element }) => !isSpelledCode(id, element))
+          .map(({ html }) => `${id}: ${html}`),
+      );
   });
 }
 
