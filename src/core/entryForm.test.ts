@@ -169,3 +169,13 @@ describe('validateEntryForm', () => {
     });
   });
 });
+
+test.each(['name', 'accountName'])('refuses an otpauth URI as the %s', (field) => {
+  const label = {
+    name: 'Shop',
+    accountName: '',
+    [field]: 'otpauth://totp?secret=JBSWY3DPEHPK3PXP',
+  };
+
+  expect(validateEntryLabel(label)).toEqual({ ok: false, error: { [field]: 'containsSecret' } });
+});

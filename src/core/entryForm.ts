@@ -34,8 +34,8 @@ export interface EntryFormValues {
 }
 
 export interface LabelErrors {
-  name?: 'missingName' | 'nameTooLong';
-  accountName?: 'accountNameTooLong';
+  name?: 'missingName' | 'nameTooLong' | 'containsSecret';
+  accountName?: 'accountNameTooLong' | 'containsSecret';
 }
 
 export interface EntryFormErrors extends LabelErrors {
@@ -50,12 +50,20 @@ function createLengthSchema(maxCodePoints: number): StringSchema {
   );
 }
 
+/** A label is stored in the database and in CloudKit, where no secret may be. */
+const NO_SECRET_RULE: Rule<'containsSecret'> = {
+  schema: string().test((text = '') => !/[?&;]secret=/i.test(text.slice(0, MAX_INPUT_LENGTH))),
+  error: 'containsSecret',
+};
+
 const NAME_RULES: Rule<LabelErrors['name']>[] = [
+  NO_SECRET_RULE,
   { schema: createLengthSchema(MAX_NAME_LENGTH), error: 'nameTooLong' },
   { schema: string().transform(trimInvisibleCharacters).required(), error: 'missingName' },
 ];
 
 const ACCOUNT_NAME_RULES: Rule<LabelErrors['accountName']>[] = [
+  NO_SECRET_RULE,
   { schema: createLengthSchema(MAX_ACCOUNT_NAME_LENGTH), error: 'accountNameTooLong' },
 ];
 

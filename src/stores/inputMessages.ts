@@ -62,6 +62,7 @@ export function getInputMessage({ code, character }: RejectedInput): InputMessag
 
 export const LABEL_MESSAGES: Record<NonNullable<LabelErrors[keyof LabelErrors]>, InputMessage> = {
   missingName: { title: 'Enter a name, such as the website or app' },
+  containsSecret: { title: 'This link contains a secret', hint: 'Add it as a new entry instead.' },
   nameTooLong: { title: `A name can have up to ${MAX_NAME_LENGTH} characters` },
   accountNameTooLong: { title: `An account can have up to ${MAX_ACCOUNT_NAME_LENGTH} characters` },
 };
