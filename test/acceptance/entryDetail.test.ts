@@ -36,7 +36,7 @@ describe('the detail', () => {
     expect(queryHeading('GitHub')).toBeOnTheScreen();
     expect(queryButton('Account, ann')).toBeOnTheScreen();
     expect(screen.getByText(getDisplayedCode(GITHUB))).toBeOnTheScreen();
-    expect(screen.getByRole('timer', { name: '30 seconds left' })).toBeOnTheScreen();
+    expect(screen.getByRole('progressbar', { name: '30 seconds left' })).toBeOnTheScreen();
     expect(screen.getByText(/2026/)).toBeOnTheScreen();
   });
 
