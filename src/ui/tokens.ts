@@ -14,11 +14,11 @@ export const LIGHT_COLORS = {
   accent: '#2453E6',
   onAccent: '#FFFFFF',
   accentTint: '#E3EAFD',
-  danger: '#D1242F',
+  danger: '#CB212C',
   dangerTint: '#FDEBEC',
   warning: '#8A5300',
   warningTint: '#FCF0DA',
-  success: '#12805C',
+  success: '#0F7554',
 };
 
 export type Colors = typeof LIGHT_COLORS;
