@@ -41,7 +41,10 @@ export function StackLayout({ state, navigation, children }: StackLayoutProps): 
 
   const canAddEntry = state.routeNames.includes('AddEntry');
   useEffect(() => {
-    if (hasDraft && canAddEntry) navigation.navigate('AddEntry');
+    if (!hasDraft) return;
+    if (canAddEntry) navigation.navigate('AddEntry');
+    // The Paywall says that the draft is waiting.
+    else navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Codes' }));
   }, [hasDraft, canAddEntry, navigation]);
 
   useKeyCommand('settings', () => showTab('Settings'));

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import type { Entry } from '../core/entry';
 import type { Anchor } from '../services/anchor';
+import { selectHasAccess } from '../stores/access';
 import { useStoreContext } from '../stores/storeContext';
 import { formatEntryTitle } from './entryText';
 import { useStackNavigation } from './routes';
@@ -82,7 +83,9 @@ export function useEntryActions(): EntryActions {
       services.haptics.playFeedback('impact');
       const request = { title: formatEntryTitle(entry), actions: ENTRY_ACTIONS };
       const actionId = await dialogs.showMenu(request, anchor);
-      if (actionId !== null) await runAction(actionId, entry);
+      // The trial can end while the menu is open.
+      const hasAccess = selectHasAccess(stores.entitlement.getState());
+      if (actionId !== null && hasAccess) await runAction(actionId, entry);
     }
 
     return { runAction, showMenu };

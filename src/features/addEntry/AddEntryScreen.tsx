@@ -31,7 +31,7 @@ export function AddEntryScreen({ navigation }: ScreenProps<'AddEntry'>): ReactNo
     return saveDraft();
   }, [saveDraft]);
   useSheetHeader({ onSave: shownDraft?.mode === 'manual' ? saveNewEntry : undefined, isSaving });
-  useDiscardConfirmation(!isSaved && hasDraftInput(draft), 'Discard this entry?');
+  useDiscardConfirmation(!isSaved && hasDraftInput(draft), 'Discard this entry?', discardDraft);
 
   // The lock and the end of the trial close this screen without a navigation action, so the
   // draft survives them.
@@ -44,7 +44,10 @@ export function AddEntryScreen({ navigation }: ScreenProps<'AddEntry'>): ReactNo
   );
 
   useEffect(() => {
-    if (isSaved && navigation.isFocused()) navigation.popTo('Tabs', { screen: 'Codes' });
+    if (!isSaved || !navigation.isFocused()) return;
+    // A changed form under this sheet can refuse the second action, and the sheet still closes.
+    navigation.goBack();
+    navigation.popTo('Tabs', { screen: 'Codes' });
   }, [isSaved, navigation]);
 
   if (!shownDraft) return null;

@@ -72,8 +72,9 @@ function PaywallButtons(): ReactNode {
   const { buyUnlock, restorePurchase } = usePurchaseActions(setOutcomeMessage);
   const openExport = useOpenExport();
   const isStoreBusy = activity === 'purchasing' || activity === 'restoring';
-  const message =
-    outcomeMessage ?? (priceStatus === 'unavailable' ? STORE_UNAVAILABLE_MESSAGE : null);
+  const approvalMessage = activity === 'awaitingApproval' ? AWAITING_APPROVAL_MESSAGE : null;
+  const priceMessage = priceStatus === 'unavailable' ? STORE_UNAVAILABLE_MESSAGE : null;
+  const message = outcomeMessage ?? approvalMessage ?? priceMessage;
 
   useEffect(() => void loadPrice(), [loadPrice]);
 
