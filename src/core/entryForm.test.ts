@@ -1,15 +1,8 @@
-import {
-  isUriText,
-  parseEntryUri,
-  selectScannedEntry,
-  validateEntryForm,
-  validateEntryLabel,
-} from './entryForm';
+import { isUriText, parseEntryUri, validateEntryForm, validateEntryLabel } from './entryForm';
 
 const SECRET = 'JBSWY3DPEHPK3PXP';
 const SHOP_URI = `otpauth://totp/Shop:ann?secret=${SECRET}&issuer=Shop`;
 const SHOP_VALUES = { name: 'Shop', accountName: 'ann', secret: SECRET, issuer: 'Shop' };
-const BANK_URI = 'otpauth://totp/Bank:ann?secret=GEZDGNBVGY3TQOJQ';
 const ENROLLMENT_URI = 'phonefactor://activate_account?code=1';
 const WEBSITE_URI = 'https://example.com';
 const EMPTY_VALUES = { name: '', accountName: '', secret: '', issuer: null };
@@ -67,29 +60,6 @@ describe('parseEntryUri', () => {
   });
 });
 
-describe('selectScannedEntry', () => {
-  test.each([
-    ['alone', [SHOP_URI]],
-    ['beside a link to a website', [WEBSITE_URI, SHOP_URI]],
-    ['beside an enrollment code', [ENROLLMENT_URI, SHOP_URI]],
-    ['beside its repeats', [SHOP_URI, SHOP_URI, `apple-${SHOP_URI}`]],
-  ])('selects an authenticator code %s', (_description, texts) => {
-    expect(selectScannedEntry(texts)).toEqual({ ok: true, value: SHOP_VALUES });
-  });
-
-  test.each([
-    ['noQrCode', []],
-    ['notOtpauth', [WEBSITE_URI, 'WIFI:S:guest;;']],
-    ['proprietaryEnrollment', [WEBSITE_URI, ENROLLMENT_URI]],
-    ['unsupportedParameters', [WEBSITE_URI, `${SHOP_URI}&period=60`]],
-    ['bulkImport', ['otpauth-migration://offline?data=A', 'otpauth-migration://offline?data=B']],
-    ['severalCodes', [SHOP_URI, BANK_URI]],
-    ['severalCodes', [SHOP_URI, `${BANK_URI}&period=60`]],
-  ])('returns %s for %j', (code, texts) => {
-    expect(selectScannedEntry(texts)).toEqual({ ok: false, error: { code } });
-  });
-});
-
 describe('validateEntryLabel', () => {
   test('cleans both names', () => {
     expect(validateEntryLabel({ name: ' My\tShop ', accountName: 'ann\n' })).toEqual({
@@ -122,6 +92,16 @@ describe('validateEntryLabel', () => {
       ok: false,
       error: { name: 'missingName' },
     });
+  });
+
+  test.each(['name', 'accountName'])('refuses an otpauth URI as the %s', (field) => {
+    const label = {
+      name: 'Shop',
+      accountName: '',
+      [field]: 'otpauth://totp?secret=JBSWY3DPEHPK3PXP',
+    };
+
+    expect(validateEntryLabel(label)).toEqual({ ok: false, error: { [field]: 'containsSecret' } });
   });
 });
 
@@ -168,14 +148,4 @@ describe('validateEntryForm', () => {
       error: { secret: { code: 'unsupportedParameters' } },
     });
   });
-});
-
-test.each(['name', 'accountName'])('refuses an otpauth URI as the %s', (field) => {
-  const label = {
-    name: 'Shop',
-    accountName: '',
-    [field]: 'otpauth://totp?secret=JBSWY3DPEHPK3PXP',
-  };
-
-  expect(validateEntryLabel(label)).toEqual({ ok: false, error: { [field]: 'containsSecret' } });
 });

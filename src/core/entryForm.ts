@@ -1,6 +1,6 @@
 import { string, type StringSchema } from 'yup';
 
-import type { NewEntry } from './entry';
+import { MAX_NAME_LENGTH, type NewEntry } from './entry';
 import { parseOtpauthUri, type OtpauthFailure } from './otpauthUri';
 import type { Failure, Result } from './result';
 import { MAX_INPUT_LENGTH, parseSecret } from './secret';
@@ -8,7 +8,6 @@ import { cleanText, countCodePoints, trimInvisibleCharacters, truncateText } fro
 import { findRuleError, type Rule } from './validation';
 
 // The limits count code points.
-export const MAX_NAME_LENGTH = 64;
 export const MAX_ACCOUNT_NAME_LENGTH = 128;
 const MAX_ISSUER_LENGTH = 64;
 
@@ -21,8 +20,6 @@ export interface InputError {
   /** With `invalidSecret`, the first character that is not in the Base32 alphabet. */
   character?: string;
 }
-
-export type ScanError = InputError | { code: 'noQrCode' | 'severalCodes' };
 
 export interface EntryFormValues {
   name: string;
@@ -96,22 +93,6 @@ export function parseEntryUri(text: string): Result<EntryFormValues, InputError>
       issuer: issuer === null ? null : truncateText(issuer, MAX_ISSUER_LENGTH),
     },
   };
-}
-
-/** Selects the one authenticator code among `texts`, the QR codes of a camera frame or a photo. */
-export function selectScannedEntry(texts: readonly string[]): Result<EntryFormValues, ScanError> {
-  const results = texts.map(parseEntryUri);
-  const getOutcome = (result: Result<EntryFormValues, InputError>): string =>
-    result.ok ? result.value.secret : result.error.code;
-
-  const unrelatedOutcomes = ['notOtpauth', 'inputTooLong', 'proprietaryEnrollment'];
-  const candidates = results.filter((result) => !unrelatedOutcomes.includes(getOutcome(result)));
-  if (new Set(candidates.map(getOutcome)).size > 1) {
-    return { ok: false, error: { code: 'severalCodes' } };
-  }
-
-  const enrollment = results.find((result) => getOutcome(result) === 'proprietaryEnrollment');
-  return candidates[0] ?? enrollment ?? results[0] ?? { ok: false, error: { code: 'noQrCode' } };
 }
 
 export function validateEntryLabel({

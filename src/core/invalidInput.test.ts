@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 
-import { parseEntryUri, selectScannedEntry, validateEntryForm } from './entryForm';
+import { parseEntryUri, validateEntryForm } from './entryForm';
 import { parseOtpauthUri } from './otpauthUri';
+import { selectScannedEntry } from './scannedEntry';
 import { parseSecret } from './secret';
 import { createCodeGenerator } from './totp';
 

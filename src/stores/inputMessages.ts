@@ -1,10 +1,10 @@
-import type { DraftErrors } from '../core/draft';
-import { MAX_ACCOUNT_NAME_LENGTH, MAX_NAME_LENGTH, type LabelErrors } from '../core/entryForm';
+import { MAX_NAME_LENGTH } from '../core/entry';
+import { MAX_ACCOUNT_NAME_LENGTH, type LabelErrors } from '../core/entryForm';
+import type { ScanError } from '../core/scannedEntry';
 
 /** Every reason to reject a secret, a link, a QR code or a picture. */
 export interface RejectedInput {
-  code:
-    NonNullable<DraftErrors['secret']>['code'] | 'noQrCode' | 'severalCodes' | 'unreadableImage';
+  code: ScanError['code'] | 'emptyClipboard' | 'unreadableImage';
   character?: string;
 }
 

@@ -1,7 +1,7 @@
 import Image from 'lucide-react-native/icons/image';
 import { useState, type ReactNode } from 'react';
 
-import { selectScannedEntry } from '../../core/entryForm';
+import { selectScannedEntry } from '../../core/scannedEntry';
 import { getInputMessage, type RejectedInput } from '../../stores/inputMessages';
 import { useAppStore, useStoreContext } from '../../stores/storeContext';
 import { Button } from '../../ui/Button';
