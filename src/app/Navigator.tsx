@@ -15,7 +15,7 @@ import { ExportScreen } from '../features/export/ExportScreen';
 import type { StackRoutes } from '../features/routes';
 import { AboutScreen } from '../features/settings/AboutScreen';
 import { WrongCodeScreen } from '../features/settings/WrongCodeScreen';
-import { selectHasAccess } from '../stores/access';
+import { selectHasAccess } from '../stores/entitlementStore';
 import { useAppStore } from '../stores/storeContext';
 import { useTheme } from '../ui/theme';
 import { StackLayout } from './StackLayout';

@@ -11,7 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { StackRoutes, TabName } from '../features/routes';
 import { useKeyCommand } from '../features/useKeyCommand';
-import { selectHasAccess } from '../stores/access';
+import { selectHasAccess } from '../stores/entitlementStore';
 import { useAppStore, useStoreContext } from '../stores/storeContext';
 import { useTheme } from '../ui/theme';
 import { Toast } from '../ui/Toast';

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import type { Entry } from '../core/entry';
 import type { Anchor } from '../services/anchor';
-import { selectHasAccess } from '../stores/access';
+import { selectHasAccess } from '../stores/entitlementStore';
 import { useStoreContext } from '../stores/storeContext';
 import { formatEntryTitle } from './entryText';
 import { useStackNavigation } from './routes';

@@ -2,9 +2,9 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { getAutoCopyTimeStep, getTimeStep } from '../core/totp';
 import type { Services } from '../services/services';
-import { selectHasAccess } from './access';
 import { getUnixSeconds } from './countdownStore';
 import type { DialogActions } from './dialogActions';
+import { selectHasAccess } from './entitlementStore';
 import { createExpiringSetter } from './expiringSetter';
 import type { Stores } from './storeContext';
 import { TOAST_DURATION_MS } from './toastStore';

@@ -34,6 +34,11 @@ export type EntitlementStore = StoreApi<EntitlementState>;
 
 type EntitlementServices = Pick<Services, 'appLifecycle' | 'clock' | 'keychain'>;
 
+/** Returns whether the user may see and copy codes. */
+export function selectHasAccess({ access }: EntitlementState): boolean {
+  return access === 'trial' || access === 'purchased';
+}
+
 export function createEntitlementStore(
   { appLifecycle, clock, keychain }: EntitlementServices,
   lockStore: LockStore,
