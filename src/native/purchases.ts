@@ -15,7 +15,7 @@ const ERROR_CODES: Record<Exclude<StoreStatus, 'succeeded'>, PurchaseErrorCode> 
   otherError: 'network',
 };
 
-function checkStatus(status: StoreStatus): void {
+function throwIfFailed(status: StoreStatus): void {
   if (status !== 'succeeded') throw new Error(ERROR_CODES[status]);
 }
 
@@ -24,7 +24,7 @@ function toTransaction({ productId, transactionId, isRevoked }: VerifiedTransact
 }
 
 function readTransaction({ status, transaction }: TransactionResponse): Transaction | null {
-  checkStatus(status);
+  throwIfFailed(status);
   return transaction ? toTransaction(transaction) : null;
 }
 
@@ -36,7 +36,7 @@ export function createPurchases(): Purchases {
   return {
     async loadProduct(productId) {
       const { status, displayPrice } = await appStoreClient.loadPrice(productId);
-      checkStatus(status);
+      throwIfFailed(status);
       if (displayPrice === undefined) throw new Error(ERROR_CODES.otherError);
       return { productId, displayPrice };
     },
@@ -47,7 +47,7 @@ export function createPurchases(): Purchases {
     },
     getLatestTransaction,
     async restore(productId) {
-      checkStatus(await appStoreClient.synchronize());
+      throwIfFailed(await appStoreClient.synchronize());
       const entitlement = readTransaction(await appStoreClient.getCurrentEntitlement(productId));
       // Current entitlements omit a refund, and have been reported empty for paying users.
       return entitlement ?? getLatestTransaction(productId);

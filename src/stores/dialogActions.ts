@@ -2,12 +2,12 @@ import type { Anchor } from '../services/anchor';
 import type { DialogRequest, Dialogs } from '../services/dialogs';
 import type { LockStore } from './lockStore';
 
-export interface Message {
+export interface DialogMessage {
   title: string;
   message?: string;
 }
 
-export interface Confirmation extends Message {
+export interface Confirmation extends DialogMessage {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
@@ -15,7 +15,7 @@ export interface Confirmation extends Message {
 
 /** System dialogs that never open while locked and resolve as cancelled on lock. */
 export interface DialogActions {
-  showMessage: (message: Message) => Promise<void>;
+  showMessage: (message: DialogMessage) => Promise<void>;
   askConfirmation: (confirmation: Confirmation) => Promise<boolean>;
   showMenu: <ActionId extends string>(
     request: Omit<DialogRequest<ActionId>, 'cancelLabel'>,
@@ -38,7 +38,7 @@ export function createDialogActions(dialogs: Dialogs, lock: LockStore): DialogAc
     });
   }
 
-  async function showMessage(message: Message): Promise<void> {
+  async function showMessage(message: DialogMessage): Promise<void> {
     await showUntilLock(() => dialogs.showAlert({ ...message, actions: [], cancelLabel: 'OK' }));
   }
 

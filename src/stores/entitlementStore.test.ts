@@ -196,7 +196,7 @@ describe('after a keychain error', () => {
 
   test('trusts a readable purchase if the trial is unreadable', async () => {
     const firstLaunch = await launchFreshInstall();
-    await firstLaunch.purchase.getState().buy();
+    await firstLaunch.purchase.getState().buyUnlock();
 
     const { entitlement } = await relaunchStores(firstLaunch, (services) => {
       services.purchases.setAvailability('unreachable');

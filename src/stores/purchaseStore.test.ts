@@ -27,7 +27,7 @@ describe('price', () => {
 
   test('is not requested for a user who has paid', async () => {
     const launch = await launchAfterExpiry();
-    await launch.purchase.getState().buy();
+    await launch.purchase.getState().buyUnlock();
 
     const { services } = await relaunchStores(launch);
 
@@ -92,7 +92,7 @@ describe('price', () => {
   });
 });
 
-describe('buy', () => {
+describe('buyUnlock', () => {
   test('is never called without a tap', async () => {
     const { services } = await launchAfterExpiry();
 
@@ -110,7 +110,7 @@ describe('buy', () => {
     const { services, entitlement, purchase } = await launchAfterExpiry();
     services.purchases.purchaseSheet.setAutomaticAnswer(answer);
 
-    const outcome = await purchase.getState().buy();
+    const outcome = await purchase.getState().buyUnlock();
 
     const { access } = entitlement.getState();
     expect({ outcome, access, activity: purchase.getState().activity }).toEqual(expected);
@@ -119,7 +119,10 @@ describe('buy', () => {
   test('starts one purchase for two taps', async () => {
     const { purchase } = await launchAfterExpiry();
 
-    const outcomes = await Promise.all([purchase.getState().buy(), purchase.getState().buy()]);
+    const outcomes = await Promise.all([
+      purchase.getState().buyUnlock(),
+      purchase.getState().buyUnlock(),
+    ]);
 
     expect(outcomes).toEqual(['purchased', 'busy']);
   });
@@ -128,7 +131,7 @@ describe('buy', () => {
     const { services, purchase } = await launchAfterExpiry();
     makeStoreHang(services);
 
-    const outcome = purchase.getState().buy();
+    const outcome = purchase.getState().buyUnlock();
     await fireTimeout(services);
 
     expect(await outcome).toBe('storeUnavailable');
@@ -138,7 +141,7 @@ describe('buy', () => {
     const { services, purchase } = await launchAfterExpiry();
     services.purchases.purchaseSheet.hold();
 
-    void purchase.getState().buy();
+    void purchase.getState().buyUnlock();
     await fireTimeout(services);
 
     expect(purchase.getState().activity).toBe('purchasing');
@@ -147,29 +150,29 @@ describe('buy', () => {
   test('can be tried again while an approval is outstanding', async () => {
     const { services, purchase } = await launchAfterExpiry();
     services.purchases.purchaseSheet.setAutomaticAnswer('pending');
-    await purchase.getState().buy();
+    await purchase.getState().buyUnlock();
     services.purchases.purchaseSheet.setAutomaticAnswer('purchased');
 
-    expect(await purchase.getState().buy()).toBe('purchased');
+    expect(await purchase.getState().buyUnlock()).toBe('purchased');
   });
 });
 
-describe('restore', () => {
+describe('restorePurchase', () => {
   test('unlocks with an earlier purchase', async () => {
     const { services, entitlement, purchase } = await launchAfterExpiry();
     services.purchases.setStoreTransaction(FAKE_TRANSACTION);
 
-    const outcome = await purchase.getState().restore();
+    const outcome = await purchase.getState().restorePurchase();
 
     expect([outcome, entitlement.getState().access]).toEqual(['restored', 'purchased']);
   });
 
   test('keeps a purchase if the store has nothing to restore', async () => {
     const { services, entitlement, purchase } = await launchAfterExpiry();
-    await purchase.getState().buy();
+    await purchase.getState().buyUnlock();
     services.purchases.setStoreTransaction(null);
 
-    const outcome = await purchase.getState().restore();
+    const outcome = await purchase.getState().restorePurchase();
 
     expect([outcome, entitlement.getState().access]).toEqual(['nothingToRestore', 'purchased']);
   });
@@ -183,22 +186,22 @@ describe('restore', () => {
     const { services, purchase } = await launchAfterExpiry();
     jest.spyOn(services.purchases, 'restore').mockRejectedValue(new Error(message));
 
-    expect(await purchase.getState().restore()).toBe(expectedOutcome);
+    expect(await purchase.getState().restorePurchase()).toBe(expectedOutcome);
   });
 
   test('is busy during a purchase', async () => {
     const { services, purchase } = await launchAfterExpiry();
     services.purchases.purchaseSheet.hold();
-    void purchase.getState().buy();
+    void purchase.getState().buyUnlock();
 
-    expect(await purchase.getState().restore()).toBe('busy');
+    expect(await purchase.getState().restorePurchase()).toBe('busy');
   });
 
   test('times out if the store does not answer', async () => {
     const { services, purchase } = await launchAfterExpiry();
     makeStoreHang(services);
 
-    const outcome = purchase.getState().restore();
+    const outcome = purchase.getState().restorePurchase();
     await fireTimeout(services);
 
     expect(await outcome).toBe('storeUnavailable');
@@ -208,7 +211,7 @@ describe('restore', () => {
     const { services, entitlement, purchase } = await launchAfterExpiry();
     services.purchases.setStoreTransaction(FAKE_TRANSACTION);
     services.purchases.signInPrompt.hold();
-    void purchase.getState().restore();
+    void purchase.getState().restorePurchase();
     await fireTimeout(services);
 
     services.purchases.signInPrompt.answer('signedIn');

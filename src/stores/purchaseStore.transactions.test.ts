@@ -10,7 +10,7 @@ const OTHER_REFUND = { ...REFUND, transactionId: '2000000001' };
 
 async function launchAndBuy(arrange?: (services: FakeServices) => void) {
   const launch = await launchAfterExpiry(arrange);
-  await launch.purchase.getState().buy();
+  await launch.purchase.getState().buyUnlock();
   return launch;
 }
 

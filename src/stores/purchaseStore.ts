@@ -6,7 +6,7 @@ import type { Services } from '../services/services';
 import type { Access, EntitlementStore, TransactionSource } from './entitlementStore';
 
 export const PRODUCT_ID = 'unlock.lifetime';
-export const STORE_TIMEOUT_MS = 10 * SECOND_MS;
+const STORE_TIMEOUT_MS = 10 * SECOND_MS;
 
 export type PurchaseOutcome =
   | 'purchased'
@@ -27,8 +27,8 @@ export interface PurchaseState {
   activity: 'idle' | 'purchasing' | 'restoring' | 'awaitingApproval';
   /** Requests the price unless it is known. Never rejects. */
   loadPrice: () => Promise<void>;
-  buy: () => Promise<PurchaseOutcome>;
-  restore: () => Promise<RestoreOutcome>;
+  buyUnlock: () => Promise<PurchaseOutcome>;
+  restorePurchase: () => Promise<RestoreOutcome>;
 }
 
 export type PurchaseStore = StoreApi<PurchaseState>;
@@ -58,8 +58,8 @@ export function createPurchaseStore(
     priceStatus: 'loading',
     activity: 'idle',
     loadPrice,
-    buy,
-    restore,
+    buyUnlock,
+    restorePurchase,
   }));
 
   /** Rejects after the timeout. `request` continues, so a late answer still takes effect. */
@@ -107,14 +107,14 @@ export function createPurchaseStore(
     if (store.getState().price === null) await (priceRequest ??= requestPrice());
   }
 
-  async function purchaseProduct(): Promise<PurchaseOutcome> {
+  async function requestPurchase(): Promise<PurchaseOutcome> {
     // The purchase sheet has no timeout, so loading the product first detects a silent store.
     await waitWithTimeout(loadProduct());
     const transaction = await purchases.purchase(PRODUCT_ID);
     return (await processTransaction(transaction, 'update')) ? 'purchased' : 'storeUnavailable';
   }
 
-  async function restoreProduct(): Promise<RestoreOutcome> {
+  async function requestRestore(): Promise<RestoreOutcome> {
     const transaction = await purchases.restore(PRODUCT_ID);
     return (await processTransaction(transaction, 'latest')) ? 'restored' : 'nothingToRestore';
   }
@@ -135,13 +135,13 @@ export function createPurchaseStore(
     return outcome;
   }
 
-  function buy(): Promise<PurchaseOutcome> {
-    return runActivity('purchasing', () => purchaseProduct().catch(getPurchaseFailure));
+  function buyUnlock(): Promise<PurchaseOutcome> {
+    return runActivity('purchasing', () => requestPurchase().catch(getPurchaseFailure));
   }
 
-  function restore(): Promise<RestoreOutcome> {
+  function restorePurchase(): Promise<RestoreOutcome> {
     return runActivity('restoring', () =>
-      waitWithTimeout(restoreProduct()).catch(getRestoreFailure),
+      waitWithTimeout(requestRestore()).catch(getRestoreFailure),
     );
   }
 

@@ -4,12 +4,12 @@ import type { Stores } from './storeContext';
 
 function waitUntil<State>(
   store: StoreApi<State>,
-  isDone: (state: State) => boolean,
+  predicate: (state: State) => boolean,
 ): Promise<void> {
   return new Promise((resolve) => {
     const unsubscribe = store.subscribe(checkState);
     function checkState(state: State): void {
-      if (!isDone(state)) return;
+      if (!predicate(state)) return;
       unsubscribe();
       resolve();
     }

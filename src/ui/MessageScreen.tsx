@@ -23,18 +23,18 @@ export function MessageScreen({
   const hasBottomButtons = !hasHeader && !isWide;
   return (
     <ScrollScreen hasHeader={hasHeader} contentStyle={styles.content}>
-      <View style={styles.topSpace} />
+      <View style={styles.spacer} />
       <Message {...message} />
-      {hasBottomButtons && <View style={styles.topSpace} />}
+      {hasBottomButtons && <View style={styles.spacer} />}
       <View style={styles.buttons}>{children}</View>
-      {!hasBottomButtons && <View style={styles.bottomSpace} />}
+      {!hasBottomButtons && <View style={styles.tallSpacer} />}
     </ScrollScreen>
   );
 }
 
 const styles = StyleSheet.create({
   content: { maxWidth: MAX_CONTENT_WIDTH, gap: 0 },
-  topSpace: { flexGrow: 2 },
-  bottomSpace: { flexGrow: 3 },
+  spacer: { flexGrow: 2 },
+  tallSpacer: { flexGrow: 3 },
   buttons: { gap: 10, marginTop: 24, paddingHorizontal: 8 },
 });

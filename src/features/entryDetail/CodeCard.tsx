@@ -35,7 +35,7 @@ interface CodeCardProps {
 export function CodeCard({ entry, secretState }: CodeCardProps): ReactNode {
   return (
     <Card style={styles.card}>
-      <View style={styles.identity}>
+      <View style={styles.centered}>
         <EntryIcon name={entry.name} issuer={entry.issuer} size={60} />
         <Text variant="subheading" role="heading" isCentered style={styles.name}>
           {entry.name}
@@ -57,7 +57,7 @@ function CodeArea({ entry, secretState }: CodeCardProps): ReactNode {
 
   switch (secretState.status) {
     case 'ready':
-      return <Codes entryId={entry.id} getCode={secretState.getCode} />;
+      return <CurrentAndNextCode entryId={entry.id} getCode={secretState.getCode} />;
     case 'loading':
       return <Spinner />;
     case 'missing':
@@ -80,7 +80,10 @@ function CodeArea({ entry, secretState }: CodeCardProps): ReactNode {
   }
 }
 
-function Codes(props: { entryId: string; getCode: (timeStep: number) => string }): ReactNode {
+function CurrentAndNextCode(props: {
+  entryId: string;
+  getCode: (timeStep: number) => string;
+}): ReactNode {
   const { entryId, getCode } = props;
   const { contentWidth, fontScale, isLargeText } = useTheme();
   const timeStep = useTimeStep();
@@ -92,7 +95,7 @@ function Codes(props: { entryId: string; getCode: (timeStep: number) => string }
 
   return (
     <View style={styles.codes}>
-      <View accessible role="group" aria-label={spellCharacters(code)} style={styles.identity}>
+      <View accessible role="group" aria-label={spellCharacters(code)} style={styles.centered}>
         <CodeText
           code={code}
           fontSize={Math.min(
@@ -126,7 +129,7 @@ function Codes(props: { entryId: string; getCode: (timeStep: number) => string }
 
 const styles = StyleSheet.create({
   card: { gap: 10, padding: CARD_PADDING, paddingTop: 22 },
-  identity: { alignItems: 'center' },
+  centered: { alignItems: 'center' },
   name: { alignSelf: 'stretch', marginTop: 10 },
   account: { alignSelf: 'stretch' },
   codes: { gap: 2 },

@@ -31,7 +31,7 @@ interface SecretSectionProps {
 /** The secret and the transfer QR code, both behind one fresh authentication. */
 export function SecretSection({ entry, secretState, onExpand }: SecretSectionProps): ReactNode {
   const isCaptured = useObservable(useStoreContext().services.display.isCaptured);
-  const { secret, authenticate } = useAuthenticatedSecret(entry.id, secretState);
+  const { secret, unlockSecret } = useAuthenticatedSecret(entry.id, secretState);
   const [isRevealed, setIsRevealed] = useState(false);
   const [isTransferOpen, setIsTransferOpen] = useState(false);
   const lockIcon = secret === null && <Icon icon={Lock} color="secondaryText" size={16} />;
@@ -40,7 +40,7 @@ export function SecretSection({ entry, secretState, onExpand }: SecretSectionPro
   const isTransferShown = secret !== null && isTransferOpen;
 
   async function toggleTransfer(): Promise<void> {
-    if (secret !== null || (await authenticate())) setIsTransferOpen(!isTransferShown);
+    if (secret !== null || (await unlockSecret())) setIsTransferOpen(!isTransferShown);
   }
 
   return (
@@ -64,7 +64,7 @@ export function SecretSection({ entry, secretState, onExpand }: SecretSectionPro
             value={secret === null ? 'Show' : isRevealed ? 'Hide' : 'Reveal'}
             valueColor="accent"
             accessory={lockIcon}
-            onPress={secret === null ? authenticate : () => setIsRevealed(!isRevealed)}
+            onPress={secret === null ? unlockSecret : () => setIsRevealed(!isRevealed)}
           />
           {secret !== null && <SecretText secret={isRevealed ? visibleSecret : null} />}
         </View>

@@ -5,9 +5,9 @@ import { useStoreContext } from '../../stores/storeContext';
 import { UNREADABLE_SECRET_TEXT } from '../entryText';
 
 interface AuthenticatedSecret {
-  /** `null` until `authenticate` succeeds. */
+  /** `null` until `unlockSecret` succeeds. */
   secret: string | null;
-  authenticate: () => Promise<boolean>;
+  unlockSecret: () => Promise<boolean>;
 }
 
 /** Holds the secret of `entryId` until the component unmounts or sync replaces `secretState`. */
@@ -16,9 +16,12 @@ export function useAuthenticatedSecret(
   secretState: SecretState,
 ): AuthenticatedSecret {
   const { stores, dialogs } = useStoreContext();
-  const [reading, setReading] = useState<{ secret: string; secretState: SecretState } | null>(null);
+  const [loadedSecret, setLoadedSecret] = useState<{
+    secret: string;
+    secretState: SecretState;
+  } | null>(null);
 
-  async function authenticate(): Promise<boolean> {
+  async function unlockSecret(): Promise<boolean> {
     if (!(await stores.lock.getState().reauthenticate('Show this secret'))) return false;
     const secret = await stores.secrets
       .getState()
@@ -28,9 +31,12 @@ export function useAuthenticatedSecret(
       void dialogs.showMessage({ title: UNREADABLE_SECRET_TEXT, message: 'Please try again.' });
       return false;
     }
-    setReading({ secret, secretState });
+    setLoadedSecret({ secret, secretState });
     return true;
   }
 
-  return { secret: reading?.secretState === secretState ? reading.secret : null, authenticate };
+  return {
+    secret: loadedSecret?.secretState === secretState ? loadedSecret.secret : null,
+    unlockSecret,
+  };
 }

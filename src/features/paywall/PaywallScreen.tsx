@@ -4,7 +4,7 @@ import InfinityIcon from 'lucide-react-native/icons/infinity';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Message as OutcomeMessage } from '../../stores/dialogActions';
+import type { DialogMessage } from '../../stores/dialogActions';
 import { useAppStore } from '../../stores/storeContext';
 import { AppIcon } from '../../ui/AppIcon';
 import { Button } from '../../ui/Button';
@@ -35,7 +35,7 @@ export function PaywallScreen(): ReactNode {
 
   return (
     <ScrollScreen hasHeader={false} contentStyle={styles.content}>
-      <View style={styles.space} />
+      <View style={styles.spacer} />
       <Message
         illustration={<AppIcon size={isShort ? 64 : 88} hasGlow />}
         title="Your trial has ended"
@@ -59,16 +59,16 @@ export function PaywallScreen(): ReactNode {
           description="One price, and it is yours"
         />
       </Card>
-      {!isWide && <View style={styles.space} />}
+      {!isWide && <View style={styles.spacer} />}
       {!areButtonsFirst && <PaywallButtons />}
-      {isWide && <View style={styles.space} />}
+      {isWide && <View style={styles.spacer} />}
     </ScrollScreen>
   );
 }
 
 function PaywallButtons(): ReactNode {
   const { activity, price, priceStatus, loadPrice } = useAppStore('purchase', (state) => state);
-  const [outcomeMessage, setOutcomeMessage] = useState<OutcomeMessage | null>(null);
+  const [outcomeMessage, setOutcomeMessage] = useState<DialogMessage | null>(null);
   const { buyUnlock, restorePurchase } = usePurchaseActions(setOutcomeMessage);
   const openExport = useOpenExport();
   const isStoreBusy = activity === 'purchasing' || activity === 'restoring';
@@ -114,7 +114,7 @@ function PaywallButtons(): ReactNode {
 
 const styles = StyleSheet.create({
   content: { maxWidth: 440, gap: 0 },
-  space: { flexGrow: 1, minHeight: 8 },
+  spacer: { flexGrow: 1, minHeight: 8 },
   benefits: { gap: 14, marginTop: 20, padding: 16 },
   buttons: { gap: 8, marginTop: 16 },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-around' },

@@ -1,18 +1,18 @@
-import type { Message } from '../../stores/dialogActions';
+import type { DialogMessage } from '../../stores/dialogActions';
 import type { PurchaseOutcome, RestoreOutcome } from '../../stores/purchaseStore';
 
-export const STORE_UNAVAILABLE_MESSAGE: Message = {
+export const STORE_UNAVAILABLE_MESSAGE: DialogMessage = {
   title: 'Store unavailable, try again',
   message: 'Check your connection to the internet.',
 };
 
-export const AWAITING_APPROVAL_MESSAGE: Message = {
+export const AWAITING_APPROVAL_MESSAGE: DialogMessage = {
   title: 'Waiting for approval',
   message: 'The app unlocks by itself once the purchase is approved.',
 };
 
 /** An outcome without a message is a success or needs no explanation. */
-export const OUTCOME_MESSAGES: Partial<Record<PurchaseOutcome | RestoreOutcome, Message>> = {
+export const OUTCOME_MESSAGES: Partial<Record<PurchaseOutcome | RestoreOutcome, DialogMessage>> = {
   awaitingApproval: AWAITING_APPROVAL_MESSAGE,
   storeUnavailable: STORE_UNAVAILABLE_MESSAGE,
   unverified: {

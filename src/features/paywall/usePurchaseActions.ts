@@ -1,4 +1,4 @@
-import type { Message } from '../../stores/dialogActions';
+import type { DialogMessage } from '../../stores/dialogActions';
 import type { PurchaseOutcome, RestoreOutcome } from '../../stores/purchaseStore';
 import { useStoreContext } from '../../stores/storeContext';
 import { OUTCOME_MESSAGES } from './purchaseText';
@@ -9,7 +9,9 @@ interface PurchaseActions {
 }
 
 /** Reports a success in a toast, and passes any other outcome to `showMessage` or to an alert. */
-export function usePurchaseActions(showMessage?: (message: Message) => void): PurchaseActions {
+export function usePurchaseActions(
+  showMessage?: (message: DialogMessage) => void,
+): PurchaseActions {
   const { services, stores, dialogs } = useStoreContext();
 
   function reportOutcome(outcome: PurchaseOutcome | RestoreOutcome): void {
@@ -26,7 +28,7 @@ export function usePurchaseActions(showMessage?: (message: Message) => void): Pu
   }
 
   return {
-    buyUnlock: () => stores.purchase.getState().buy().then(reportOutcome),
-    restorePurchase: () => stores.purchase.getState().restore().then(reportOutcome),
+    buyUnlock: () => stores.purchase.getState().buyUnlock().then(reportOutcome),
+    restorePurchase: () => stores.purchase.getState().restorePurchase().then(reportOutcome),
   };
 }

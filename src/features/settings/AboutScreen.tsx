@@ -12,7 +12,7 @@ export function AboutScreen(): ReactNode {
   const { appVersion } = useStoreContext().services.deviceInfo;
   return (
     <ScrollScreen>
-      <View style={styles.identity}>
+      <View style={styles.header}>
         <Message
           illustration={<AppIcon size={88} hasGlow />}
           title="Authenticator"
@@ -45,6 +45,6 @@ export function AboutScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  identity: { paddingTop: 20, paddingBottom: 8 },
+  header: { paddingTop: 20, paddingBottom: 8 },
   paragraphs: { gap: 6, padding: 16 },
 });

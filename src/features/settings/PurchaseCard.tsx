@@ -25,7 +25,8 @@ export function PurchaseCard(): ReactNode {
     purchased: 'Unlocked',
   };
   const offer = price === null ? 'No subscription' : `${price}, no subscription`;
-  const pendingText = activity === 'awaitingApproval' ? AWAITING_APPROVAL_MESSAGE.title : offer;
+  const unpurchasedCaption =
+    activity === 'awaitingApproval' ? AWAITING_APPROVAL_MESSAGE.title : offer;
   const isPurchased = access === 'purchased';
 
   return (
@@ -34,7 +35,7 @@ export function PurchaseCard(): ReactNode {
       <View style={!isLargeText && styles.texts}>
         <Text variant="headline">{titles[access]}</Text>
         <Text variant="caption" color="secondaryText">
-          {isPurchased ? 'Yours for good. Thank you.' : pendingText}
+          {isPurchased ? 'Yours for good. Thank you.' : unpurchasedCaption}
         </Text>
       </View>
       {!isPurchased && <BuyButton />}
