@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode, Ref } from 'react';
-import { StyleSheet, type View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Icon } from './Icon';
 import { Spinner } from './Spinner';
@@ -31,7 +31,6 @@ interface ButtonProps {
   /** Shows a spinner instead of the icon and ignores presses. */
   isBusy?: boolean;
   isDisabled?: boolean;
-  ref?: Ref<View>;
 }
 
 export function Button({
@@ -42,7 +41,6 @@ export function Button({
   isCompact = false,
   isBusy = false,
   isDisabled = false,
-  ref,
 }: ButtonProps): ReactNode {
   const { colors, isLargeText } = useTheme();
   const { foreground, background } = VARIANTS[variant];
@@ -50,7 +48,6 @@ export function Button({
 
   return (
     <Touchable
-      ref={ref}
       label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}

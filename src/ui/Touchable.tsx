@@ -1,11 +1,5 @@
-import { useState, type ReactNode, type Ref } from 'react';
-import {
-  Pressable,
-  type PressableProps,
-  type StyleProp,
-  type View,
-  type ViewStyle,
-} from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
 import { createThemedStyles } from './theme';
 
@@ -16,7 +10,6 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   feedback?: 'opacity' | 'fill';
   style?: StyleProp<ViewStyle>;
   onPress: () => unknown;
-  ref?: Ref<View>;
 }
 
 /** A button with pressed, hovered and disabled states. */

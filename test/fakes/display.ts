@@ -1,7 +1,7 @@
 import type { Display, WindowMetrics } from '../../src/services/display';
 import { createObservable, type MutableObservable } from './observable';
 
-export const IPHONE_METRICS: WindowMetrics = { width: 393, height: 852, fontScale: 1 };
+const IPHONE_METRICS: WindowMetrics = { width: 393, height: 852, fontScale: 1 };
 
 export interface FakeDisplay extends Display {
   isReduceMotionEnabled: MutableObservable<boolean>;

@@ -15,8 +15,6 @@ export interface ICloudKeychain {
   /** Returns the item that iCloud holds, whatever the devices hold. */
   getServerItem: (accountId: string, key: string) => KeychainItem | null;
   setDelivery: (device: DeviceState, delivery: KeychainDelivery) => void;
-  /** Lists the keys whose version on `device` differs from iCloud's, in either direction. */
-  listPendingKeys: (device: DeviceState) => string[];
   /** Exchanges `keys`, or all pending keys, unless `device` is offline, signed out or `never`. */
   deliverItems: (device: DeviceState, keys?: readonly string[]) => void;
   /** Delivers the pending keys if delivery is `immediate`. Call after the account or network changes. */
@@ -50,6 +48,7 @@ export function createICloudKeychain(
     }
   }
 
+  /** Lists the keys whose version on `device` differs from iCloud's, in either direction. */
   function listPendingKeys({ iCloudAccountId, synchronizableItems }: DeviceState): string[] {
     if (iCloudAccountId === null) return [];
     const serverItems = getServerItems(iCloudAccountId);
@@ -87,7 +86,6 @@ export function createICloudKeychain(
       device.keychainDelivery = delivery;
       resumeDelivery(device);
     },
-    listPendingKeys,
     deliverItems,
     resumeDelivery,
   };

@@ -6,7 +6,6 @@ import type {
   ImageScanResult,
   QrScanner,
 } from '../../src/services/qrScanner';
-import type { Observable } from '../../src/services/subscription';
 import type { FakeAppLifecycle } from './appLifecycle';
 import type { DeviceState } from './deviceState';
 import type { FakeDialogs } from './dialogs';
@@ -24,7 +23,6 @@ export interface FakeQrScanner extends QrScanner {
   /** Puts QR codes in front of the camera, which reports them at once and then in every frame. */
   showCodes: (...texts: string[]) => void;
   hideCodes: () => void;
-  visibleTexts: Observable<string[]>;
   /** Calls the `onError` of a running camera. */
   failCamera: () => void;
   isCameraRunning: () => boolean;
@@ -79,7 +77,6 @@ export function createFakeQrScanner(
     CameraView,
     permissionAlert,
     imagePicker,
-    visibleTexts,
     getCameraAccess: () => Promise.resolve(state.cameraAccess),
     async requestCameraAccess() {
       if (state.cameraAccess === 'notAsked') {
