@@ -6,10 +6,11 @@ import { getRoundedStyle } from './tokens';
 
 const CORNER_RATIO = 0.225;
 
+/** The image is rendered from `assets/appIcon.svg` by `npm run generate:app-icon`. */
 export function AppIcon({ size, hasGlow = false }: { size: number; hasGlow?: boolean }): ReactNode {
   const shape = getRoundedStyle(size * CORNER_RATIO);
   return (
-    <View aria-hidden style={[shape, hasGlow && styles.glow]}>
+    <View aria-hidden accessibilityIgnoresInvertColors style={[shape, hasGlow && styles.glow]}>
       <View style={[shape, styles.mask]}>
         <Image source={appIconImage} style={{ width: size, height: size }} />
       </View>

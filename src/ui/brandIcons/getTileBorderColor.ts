@@ -1,8 +1,9 @@
 import { getContrastRatio } from '../contrast';
+import { DARK_COLORS, LIGHT_COLORS } from '../tokens';
 
 const SURFACES = {
-  light: { surfaceColor: '#FFFFFF', borderColor: 'rgba(0, 0, 0, 0.2)' },
-  dark: { surfaceColor: '#191B22', borderColor: 'rgba(255, 255, 255, 0.24)' },
+  light: { surfaceColor: LIGHT_COLORS.surface, borderColor: 'rgba(0, 0, 0, 0.2)' },
+  dark: { surfaceColor: DARK_COLORS.surface, borderColor: 'rgba(255, 255, 255, 0.24)' },
 };
 
 /** Below this contrast ratio, the edge of a tile is hard to distinguish from the surface. */
