@@ -34,7 +34,7 @@ const DEVICE_PACKAGES = [
 const DEVICE_APIS = ['ActionSheetIOS', 'Alert', 'AppState', 'Linking', 'Platform', 'Share'];
 
 function createLayerConfig([layer, allowedLayers]) {
-  const forbiddenDirectories = [...Object.keys(ALLOWED_LAYERS), 'dev', 'test'].filter(
+  const forbiddenDirectories = [...Object.keys(ALLOWED_LAYERS), 'bench', 'dev', 'test'].filter(
     (directory) => directory !== layer && !allowedLayers.includes(directory),
   );
   const patterns = [

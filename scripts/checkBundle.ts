@@ -8,7 +8,7 @@ const SOURCE_MAP_PATH = `${BUNDLE_PATH}.map`;
 const BYTECODE_PATH = `${OUTPUT_DIRECTORY}/main.hbc`;
 const BYTES_PER_MEGABYTE = 1_000_000;
 const MAX_BYTECODE_MEGABYTES = 4;
-const FORBIDDEN_PATH_PATTERN = /^(dev|test)\/|(^|\/)node_modules\/react-native-web\//;
+const FORBIDDEN_PATH_PATTERN = /^(bench|dev|test)\/|(^|\/)node_modules\/react-native-web\//;
 
 function buildBundle(): void {
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
