@@ -1,6 +1,10 @@
-import { AccessibilityInfo, useColorScheme } from 'react-native';
+import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo, StyleSheet, useColorScheme } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { ScreenStackItem } from 'react-native-screens';
 
 import { SECOND_MS } from '../../src/core/time';
+import { Toast } from '../../src/ui/Toast';
 import { advanceTime, launchApp, performAction, type RunningApp } from '../support/launchApp';
 import { listControls, listLowContrastTexts } from '../support/renderedTree';
 import { getRow, queryHeading } from '../support/screenQueries';
@@ -71,6 +75,36 @@ test('an inline error is announced', async () => {
   await addEntry('Shop', '');
 
   expect(announce.mock.calls).toEqual([['The secret is missing']]);
+});
+
+describe.each([
+  { isEnabled: false, stackAnimation: 'default', hasFade: true },
+  { isEnabled: true, stackAnimation: 'none', hasFade: false },
+])('with Reduce Motion set to $isEnabled', ({ isEnabled, stackAnimation, hasFade }) => {
+  function launchWithSetting(): Promise<RunningApp> {
+    return launchApp({
+      entries: TWO_ENTRIES,
+      arrange: ({ display }) => display.isReduceMotionEnabled.setValue(isEnabled),
+    });
+  }
+
+  test(`a pushed screen has the animation "${stackAnimation}"`, async () => {
+    await launchWithSetting();
+
+    await openDetail('Slack');
+
+    const pushedScreen = screen.UNSAFE_getAllByType(ScreenStackItem).at(-1);
+    expect(pushedScreen?.props.stackAnimation).toBe(stackAnimation);
+  });
+
+  test(`hasFade of the toast is ${hasFade}`, async () => {
+    await launchWithSetting();
+
+    await pressElement(getRow('Slack'));
+
+    const { style } = screen.UNSAFE_getByType(Toast).findByType(Animated.View).props;
+    expect('animationName' in StyleSheet.flatten(style)).toBe(hasFade);
+  });
 });
 
 /** Each function starts on Codes, with two entries and a trial that is about to end. */

@@ -8,7 +8,7 @@ import {
   launchLockedApp,
   performAction,
   relaunchApp,
-  runAction,
+  performActionWithoutTimers,
   START_TIME,
   type RunningApp,
 } from '../support/launchApp';
@@ -43,18 +43,25 @@ describe('tapping a row', () => {
     expect(clipboard.writes).toEqual([{ text: getExpectedCode(SLACK), expirySeconds: 60 }]);
   });
 
-  test('confirms with a haptic and a green code', async () => {
+  test('confirms with a haptic', async () => {
     const { haptics } = await launchApp({ entries: TWO_ENTRIES });
 
     await pressElement(getRow('Slack'));
 
     expect(haptics.playedFeedback).toEqual(['success']);
+  });
+
+  test('turns its code green', async () => {
+    await launchApp({ entries: TWO_ENTRIES });
+
+    await pressElement(getRow('Slack'));
+
     expect(screen.getByText(getDisplayedCode(SLACK))).toHaveStyle({ color: LIGHT_COLORS.success });
   });
 
   test('shows the toast for 2 seconds', async () => {
     await launchApp({ entries: TWO_ENTRIES });
-    await runAction(() => fireEvent.press(getRow('Slack')));
+    await performActionWithoutTimers(() => fireEvent.press(getRow('Slack')));
 
     await advanceTime(1999);
     expect(screen.getByText('Copied')).toBeOnTheScreen();

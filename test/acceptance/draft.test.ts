@@ -77,12 +77,21 @@ describe('a draft', () => {
 });
 
 describe('Cancel', () => {
-  test('closes an empty form without a question, and for good', async () => {
+  test('closes an empty form without a question', async () => {
     const app = await launchApp();
     await openManualForm();
 
     await pressButton('Cancel');
+
     expect(getDialogTitle(app)).toBeUndefined();
+    expect(queryHeading('No entries yet')).toBeOnTheScreen();
+  });
+
+  test('of an empty form does not reopen it at the next unlock', async () => {
+    const app = await launchApp();
+    await openManualForm();
+    await pressButton('Cancel');
+
     await leaveAndReturn(app);
 
     expect(queryHeading('No entries yet')).toBeOnTheScreen();

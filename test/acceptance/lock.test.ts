@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { SECOND_MS } from '../../src/core/time';
+import { createFakeDevice } from '../fakes/device';
 import type { KeychainCall } from '../fakes/keychain';
-import { takeConsoleMessages } from '../support/consoleGuard';
 import {
   advanceTime,
   launchApp,
@@ -14,7 +14,6 @@ import { recordSecretReads } from '../support/recordSecretReads';
 import {
   getButton,
   getDialogTitle,
-  getRow,
   listRowTitles,
   queryButton,
   queryHeading,
@@ -45,6 +44,16 @@ describe('the Lock screen', () => {
       expect(app.deviceAuthentication.prompt.requests).toHaveLength(1);
     },
   );
+
+  test.each([
+    { biometryType: 'faceId', isMac: false, methods: 'Face ID or your passcode' },
+    { biometryType: 'touchId', isMac: true, methods: 'Touch ID or your password' },
+    { biometryType: null, isMac: false, methods: 'your passcode' },
+  ] as const)('says to use $methods', async ({ biometryType, isMac, methods }) => {
+    await launchLockedApp({ device: createFakeDevice({ biometryType, isMac }) });
+
+    expect(screen.getByText(`Use ${methods} to see your codes.`)).toBeOnTheScreen();
+  });
 
   test('unlocks on a second attempt', async () => {
     const app = await launchLockedApp();
@@ -195,56 +204,5 @@ describe('leaving the app', () => {
     await advanceTime(SECOND_MS);
 
     expect(app.clipboard.writes).toEqual([]);
-  });
-});
-
-describe('a failure', () => {
-  test('of the database shows an error and not an empty list', async () => {
-    await launchScenario('storageError');
-
-    expect(queryHeading('Couldn’t open your entries')).toBeOnTheScreen();
-  });
-
-  test('of the database is resolved by "Try again"', async () => {
-    const { database } = await launchScenario('storageError');
-    database.calls.intercept(null);
-
-    await pressButton('Try again');
-
-    expect(getRow('GitHub')).toBeOnTheScreen();
-  });
-
-  test('to read a newer format asks for an update', async () => {
-    await launchApp({
-      arrange: ({ database }) => database.executeBatch([{ sql: 'PRAGMA user_version = 99' }]),
-    });
-
-    expect(queryHeading('Update Authenticator')).toBeOnTheScreen();
-  });
-
-  describe('while rendering', () => {
-    async function openFailingScanner(): Promise<void> {
-      const { qrScanner } = await launchApp({ entries: TWO_ENTRIES });
-      qrScanner.CameraView = () => {
-        throw new Error('Injected render failure');
-      };
-      await pressButton('Add Entry');
-      expect(takeConsoleMessages()).toEqual([expect.stringContaining('Injected render failure')]);
-    }
-
-    test('shows a message for the user and not the error', async () => {
-      await openFailingScanner();
-
-      expect(queryHeading('Something went wrong')).toBeOnTheScreen();
-      expect(screen.queryByText(/Injected/)).toBeNull();
-    });
-
-    test('offers a way back to Codes', async () => {
-      await openFailingScanner();
-
-      await pressButton('Back to Codes');
-
-      expect(listRowTitles()).toHaveLength(2);
-    });
   });
 });

@@ -30,11 +30,18 @@ describe('the secret', () => {
     expect(screen.queryByText(DISPLAYED_SECRET)).toBeNull();
   });
 
-  test('is shown by Reveal and masked again by Hide', async () => {
+  test('is shown by Reveal', async () => {
     await launchInDetail();
 
     await revealSecret();
+
     expect(screen.getByText(DISPLAYED_SECRET)).toBeOnTheScreen();
+  });
+
+  test('is masked again by Hide', async () => {
+    await launchInDetail();
+    await revealSecret();
+
     await pressButton('Secret, Hide');
 
     expect(screen.queryByText(DISPLAYED_SECRET)).toBeNull();
@@ -50,13 +57,21 @@ describe('the secret', () => {
     expect(queryButton('Secret, Show')).toBeOnTheScreen();
   });
 
-  test('is hidden for as long as the screen is captured', async () => {
+  test('is replaced by a notice while the screen is captured', async () => {
     const { display } = await launchInDetail();
     await revealSecret();
 
     await performAction(() => display.isCaptured.setValue(true));
+
     expect(screen.queryByText(DISPLAYED_SECRET)).toBeNull();
     expect(screen.getByText('Hidden while the screen is recorded or mirrored')).toBeOnTheScreen();
+  });
+
+  test('returns when the capture ends', async () => {
+    const { display } = await launchInDetail();
+    await revealSecret();
+    await performAction(() => display.isCaptured.setValue(true));
+
     await performAction(() => display.isCaptured.setValue(false));
 
     expect(screen.getByText(DISPLAYED_SECRET)).toBeOnTheScreen();

@@ -11,7 +11,7 @@ import {
   performAction,
   type RunningApp,
 } from '../support/launchApp';
-import { getRow, listRowTitles, queryButton } from '../support/screenQueries';
+import { getDialogTitle, getRow, listRowTitles, queryButton } from '../support/screenQueries';
 import { GITHUB, SHOP_SECRET, SLACK, TWO_ENTRIES } from '../support/testEntries';
 import { getDisplayedCode } from '../support/totpOracle';
 import {
@@ -40,7 +40,15 @@ describe('the status line', () => {
     ],
     ['Cloud unavailable', /^Sign in to iCloud/, (app) => app.cloudDatabase.setAccount(null)],
     ['Off', /iCloud account changed/, (app) => app.cloudDatabase.setAccount('account-2')],
-  ])('says "%s" with its explanation', async (status, explanation, changeCloud) => {
+    [
+      'Off',
+      /iCloud data was deleted/,
+      ({ cloudDatabase, device }) => {
+        device.iCloud.server.deleteZone(DEFAULT_ACCOUNT_ID, 'userDeletedZone');
+        cloudDatabase.sendPush();
+      },
+    ],
+  ])('says "%s" with the explanation %s', async (status, explanation, changeCloud) => {
     const app = await launchApp({ entries: [SLACK] });
     await selectTab('Settings');
 
@@ -82,12 +90,20 @@ describe('the status line', () => {
 });
 
 describe('the toggle', () => {
-  test('explains turning sync off, and stays on after Cancel', async () => {
-    const app = await launchApp();
+  test('explains what turning sync off does', async () => {
+    const { dialogs } = await launchApp();
     await selectTab('Settings');
 
     await setSwitch('Sync', false);
-    expect(app.dialogs.openDialog.getValue()?.message).toMatch(/this device only.*stays there/);
+
+    expect(dialogs.openDialog.getValue()?.message).toMatch(/this device only.*stays there/);
+  });
+
+  test('stays on after Cancel', async () => {
+    const app = await launchApp();
+    await selectTab('Settings');
+    await setSwitch('Sync', false);
+
     await chooseDialogAction(app, 'Cancel');
 
     expect(screen.getByRole('switch', { name: 'Sync' })).toBeChecked();
@@ -169,6 +185,14 @@ describe('an entry whose secret has not arrived', () => {
     expect(getRow('GitHub')).toHaveTextContent(/Secret is not on this device/);
   });
 
+  test('warns before its deletion that it cannot be restored here', async () => {
+    const { dialogs } = await launchWithoutSecret();
+
+    await runRowAction('GitHub', 'delete');
+
+    expect(dialogs.openDialog.getValue()?.message).toMatch(/can’t restore it here/);
+  });
+
   test('explains on a tap how to turn iCloud Keychain on', async () => {
     await launchWithoutSecret();
 
@@ -239,6 +263,16 @@ describe('Recently Deleted', () => {
     await leaveAndReturn(app);
 
     expect(screen.getByText(getDisplayedCode(SLACK))).toBeOnTheScreen();
+  });
+
+  test('keeps an entry and says so if restoring it fails', async () => {
+    const app = await launchInRecentlyDeleted();
+    app.keychain.calls.failNext('setItem');
+
+    await pressButton('Restore Slack');
+
+    expect(getDialogTitle(app)).toBe('Couldn’t restore the entry');
+    expect(queryButton('Restore Slack')).toBeEnabled();
   });
 
   test.each([

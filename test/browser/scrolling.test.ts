@@ -1,13 +1,16 @@
 import { TOTP } from 'otpauth';
 
+import { parseHexColor } from '../../src/ui/contrast';
+import { LIGHT_COLORS } from '../../src/ui/tokens';
 import { generateEntries } from '../fakes/sampleEntries';
-import { PERIOD_START_TIME } from './states/screenState';
+import { EARLY_PERIOD_TIME } from './states/screenState';
 import {
   fillField,
   getButton,
   getRow,
   openManualForm,
   pressButtons,
+  suspendTimers,
   swipeRow,
   waitForCodes,
 } from './support/actions';
@@ -18,7 +21,7 @@ const ENTRY_COUNT = 500;
 const ROW_LABEL = /, \d \d \d \d \d \d, \d+ seconds? left$/;
 
 function getExpectedLabel({ name, accountName, secret }) {
-  const code = new TOTP({ secret }).generate({ timestamp: PERIOD_START_TIME * 1000 });
+  const code = new TOTP({ secret }).generate({ timestamp: EARLY_PERIOD_TIME * 1000 });
   return `${name}, ${accountName}, ${[...code].join(' ')}, 21 seconds left`;
 }
 
@@ -33,8 +36,28 @@ function getRowLabels(page) {
   return getButton(page, ROW_LABEL).evaluateAll((rows) => rows.map((row) => row.ariaLabel));
 }
 
+function getHighlightedRowLabels(page) {
+  const highlightColor = `rgb(${parseHexColor(LIGHT_COLORS.accentTint).join(', ')})`;
+  return getButton(page, ROW_LABEL).evaluateAll((rows, expectedColor) => {
+    function getBackgroundColor(element) {
+      const color = getComputedStyle(element).backgroundColor;
+      const isOpaque = color.startsWith('rgb(');
+      return isOpaque ? color : getBackgroundColor(element.parentElement);
+    }
+    return rows
+      .filter((row) => getBackgroundColor(row) === expectedColor)
+      .map((row) => row.ariaLabel);
+  }, highlightColor);
+}
+
+async function addShopEntry(page) {
+  await openManualForm(page);
+  await fillField(page, 'Secret', 'otpauth://totp/Shop:ann?secret=JBSWY3DPEHPK3PXP');
+  await pressButtons(page, 'Save');
+}
+
 test.beforeEach(async ({ page }) => {
-  await openPreview(page, { entries: ENTRY_COUNT, time: PERIOD_START_TIME });
+  await openPreview(page, { entries: ENTRY_COUNT, time: EARLY_PERIOD_TIME });
   await waitForCodes(page);
 });
 
@@ -66,12 +89,18 @@ test('does not carry an open swipe onto a recycled row', async ({ page }) => {
 
 test('scrolls to a new row that the search had hidden', async ({ page }) => {
   await page.getByRole('searchbox').fill('amazon');
-  await openManualForm(page);
-  await fillField(page, 'Secret', 'otpauth://totp/Shop:ann?secret=JBSWY3DPEHPK3PXP');
 
-  await pressButtons(page, 'Save');
+  await addShopEntry(page);
 
   await expect(getRow(page, 'Shop')).toBeInViewport({ ratio: 1 });
+});
+
+test('highlights only the new row', async ({ page }) => {
+  await suspendTimers(page);
+
+  await addShopEntry(page);
+
+  await expect.poll(() => getHighlightedRowLabels(page)).toEqual([expect.stringMatching(/^Shop,/)]);
 });
 
 test('shows the first search result after the list was scrolled', async ({ page }) => {

@@ -1,6 +1,7 @@
 import type { Clock } from '../../src/services/clock';
 import { createDataStores, type DataStores } from '../../src/stores/dataStores';
 import { createLockStore, type LockStore } from '../../src/stores/lockStore';
+import { createUnsettledPromise } from '../fakes/appProcess';
 import type { FakeServices } from '../fakes/createFakeServices';
 import type { Scheduler } from './scheduler';
 
@@ -23,14 +24,14 @@ function delayResponses<Service extends object>(
       if (!(result instanceof Promise)) return result;
       return scheduler
         .delayResponse(result)
-        .finally(() => (appProcess.isRunning() ? undefined : new Promise(() => undefined)));
+        .finally(() => (appProcess.isRunning() ? undefined : createUnsettledPromise()));
     };
     return [name, callMember];
   });
   return Object.fromEntries(members);
 }
 
-export function launchApp(services: FakeServices, scheduler: Scheduler): AppLaunch {
+export function launchDataLayer(services: FakeServices, scheduler: Scheduler): AppLaunch {
   const timerCancellations = new Set<() => void>();
   const clock: Clock = {
     getTime: () => scheduler.getTime() + services.device.state.clockOffsetMs,

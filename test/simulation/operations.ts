@@ -43,7 +43,7 @@ export interface Operation {
   waitMs?: number;
 }
 
-function weigh(weight: number, fields: Record<string, fc.Arbitrary<unknown>>) {
+function createWeightedAction(weight: number, fields: Record<string, fc.Arbitrary<unknown>>) {
   const arbitrary = fc.record(fields, { noNullPrototype: true }) as fc.Arbitrary<unknown>;
   return { weight, arbitrary: arbitrary as fc.Arbitrary<Action> };
 }
@@ -52,44 +52,50 @@ const { constant, constantFrom } = fc;
 const entryIndex = fc.nat(4);
 
 const LAUNCH_AND_CONSENT_ACTIONS = [
-  weigh(14, { type: constant('add') }),
-  weigh(7, { type: constant('setSyncEnabled'), isEnabled: constantFrom(true, true, false) }),
-  weigh(5, {
+  createWeightedAction(14, { type: constant('add') }),
+  createWeightedAction(7, {
+    type: constant('setSyncEnabled'),
+    isEnabled: constantFrom(true, true, false),
+  }),
+  createWeightedAction(5, {
     type: constant('setAccount'),
     accountId: constantFrom(DEFAULT_ACCOUNT_ID, ...ACCOUNT_IDS, null),
     shouldRemoveItems: constantFrom(true, true, false),
   }),
-  weigh(5, { type: constant('relaunch') }),
-  weigh(4, { type: constant('reinstall') }),
-  weigh(2, { type: constant('backUp') }),
-  weigh(2, { type: constant('restoreBackup') }),
+  createWeightedAction(5, { type: constant('relaunch') }),
+  createWeightedAction(4, { type: constant('reinstall') }),
+  createWeightedAction(2, { type: constant('backUp') }),
+  createWeightedAction(2, { type: constant('restoreBackup') }),
 ];
 
 const ALL_ACTIONS = [
   ...LAUNCH_AND_CONSENT_ACTIONS,
-  weigh(7, { type: constant('rename'), entryIndex }),
-  weigh(6, { type: constant('delete'), entryIndex }),
-  weigh(4, { type: constant('restore'), entryIndex }),
-  weigh(1, { type: constant('purge'), entryIndex }),
-  weigh(3, { type: constant('lock'), isDeviceLocked: fc.boolean() }),
-  weigh(4, { type: constant('unlock') }),
-  weigh(5, { type: constant('setConnected'), isConnected: constantFrom(true, true, false) }),
-  weigh(3, {
+  createWeightedAction(7, { type: constant('rename'), entryIndex }),
+  createWeightedAction(6, { type: constant('delete'), entryIndex }),
+  createWeightedAction(4, { type: constant('restore'), entryIndex }),
+  createWeightedAction(1, { type: constant('purge'), entryIndex }),
+  createWeightedAction(3, { type: constant('lock'), isDeviceLocked: fc.boolean() }),
+  createWeightedAction(4, { type: constant('unlock') }),
+  createWeightedAction(5, {
+    type: constant('setConnected'),
+    isConnected: constantFrom(true, true, false),
+  }),
+  createWeightedAction(3, {
     type: constant('skewClock'),
     offsetMs: constantFrom(0, -MINUTE_MS, MINUTE_MS, -40 * DAY_MS, 40 * DAY_MS),
   }),
-  weigh(2, { type: constant('expireToken') }),
-  weigh(2, {
+  createWeightedAction(2, { type: constant('expireToken') }),
+  createWeightedAction(2, {
     type: constant('loseZone'),
     error: constantFrom('zoneNotFound', 'zoneNotFound', 'zoneNotFound', 'userDeletedZone'),
   }),
-  weigh(1, { type: constant('setQuotaExceeded'), isExceeded: fc.boolean() }),
-  weigh(3, {
+  createWeightedAction(1, { type: constant('setQuotaExceeded'), isExceeded: fc.boolean() }),
+  createWeightedAction(3, {
     type: constant('setDelivery'),
     delivery: constantFrom('immediate', 'manual', 'never'),
   }),
-  weigh(2, { type: constant('deliverSecret'), entryIndex }),
-  weigh(4, { type: constant('changeSharedSecret'), entryIndex }),
+  createWeightedAction(2, { type: constant('deliverSecret'), entryIndex }),
+  createWeightedAction(4, { type: constant('changeSharedSecret'), entryIndex }),
 ];
 
 const faultArbitrary: fc.Arbitrary<FaultPlan> = fc.record(

@@ -10,7 +10,7 @@ import { createFakeServices, relaunchServices } from '../fakes/createFakeService
 import { loadSqlite } from '../fakes/databaseFile';
 import { createFakeDevice, createFakeICloud, restoreBackup, uninstallApp } from '../fakes/device';
 import { DEFAULT_ACCOUNT_ID, type DeviceState } from '../fakes/deviceState';
-import { launchApp, type AppLaunch } from './appLaunch';
+import { launchDataLayer, type AppLaunch } from './appLaunch';
 import { createScheduler } from './scheduler';
 
 /** Returns a valid secret that differs for each `index`. */
@@ -82,7 +82,7 @@ export class TestDevice {
 
   /** Launches without waiting for anything. */
   start(): void {
-    this.app = launchApp(this.services, this.scheduler);
+    this.app = launchDataLayer(this.services, this.scheduler);
   }
 
   /** Waits past the point where recovery and sync start although no row is mounted. */

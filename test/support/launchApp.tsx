@@ -53,7 +53,7 @@ afterEach(() => {
 });
 
 /** Runs `action`, then every promise and render that follows from it. No timer fires. */
-export async function runAction(action: () => unknown): Promise<void> {
+export async function performActionWithoutTimers(action: () => unknown): Promise<void> {
   await act(async () => {
     await action();
     await flushPromises();
@@ -63,13 +63,15 @@ export async function runAction(action: () => unknown): Promise<void> {
 /** Advances the clock and the timers, and renders at least once per second. */
 export async function advanceTime(durationMs: number): Promise<void> {
   for (let remainingMs = durationMs; remainingMs > 0; remainingMs -= SECOND_MS) {
-    await runAction(() => jest.advanceTimersByTimeAsync(Math.min(remainingMs, SECOND_MS)));
+    await performActionWithoutTimers(() =>
+      jest.advanceTimersByTimeAsync(Math.min(remainingMs, SECOND_MS)),
+    );
   }
 }
 
 /** Runs `action` and waits for the screen that results from it. */
 export async function performAction(action: () => unknown): Promise<void> {
-  await runAction(action);
+  await performActionWithoutTimers(action);
   await advanceTime(RENDER_DURATION_MS);
 }
 

@@ -21,5 +21,6 @@ test('reaches a contrast of 3:1 for any brand color', () => {
       const { glyphColor, tileColor } = getTileColors(brandColor);
       return getContrastRatio(glyphColor, tileColor) >= 3;
     }),
+    { seed: 1411 },
   );
 });

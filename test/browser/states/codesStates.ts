@@ -2,13 +2,14 @@ import {
   fillField,
   getButton,
   getRow,
+  longPressRow,
   openManualForm,
   pressButtons,
   suspendTimers,
   swipeRow,
   waitForCodes,
 } from '../support/actions';
-import { PERIOD_END_TIME, type ScreenState } from './screenState';
+import { LATE_PERIOD_TIME, type ScreenState } from './screenState';
 
 const CODE = /^\d{3} \d{3}$/;
 
@@ -58,12 +59,12 @@ export const CODES_STATES: ScreenState[] = [
   {
     name: 'codes-last-seconds',
     isMain: true,
-    options: { time: PERIOD_END_TIME },
+    options: { time: LATE_PERIOD_TIME },
     expectedText: 'Next',
   },
   {
     name: 'codes-copied',
-    options: { time: PERIOD_END_TIME },
+    options: { time: LATE_PERIOD_TIME },
     async setUp(page) {
       await waitForCodes(page);
       await suspendTimers(page);
@@ -103,13 +104,13 @@ export const CODES_STATES: ScreenState[] = [
   },
   {
     name: 'codes-menu',
-    setUp: (page) => getRow(page, 'Discord').click({ delay: 900 }),
+    setUp: (page) => longPressRow(page, 'Discord'),
     expectedText: 'Rename',
   },
   {
     name: 'codes-rename',
     async setUp(page) {
-      await getRow(page, 'Discord').click({ delay: 900 });
+      await longPressRow(page, 'Discord');
       await pressButtons(page, 'Rename');
     },
     expectedText: 'Edit Entry',
@@ -117,7 +118,7 @@ export const CODES_STATES: ScreenState[] = [
   {
     name: 'codes-delete-confirmation',
     async setUp(page) {
-      await getRow(page, 'Discord').click({ delay: 900 });
+      await longPressRow(page, 'Discord');
       await pressButtons(page, 'Delete');
     },
     expectedText: 'Delete “Discord (ann)”?',

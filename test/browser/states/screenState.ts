@@ -5,12 +5,13 @@ import { waitForText } from '../support/actions';
 import { openPreview } from '../support/preview';
 
 /** Second 9 of a period, in Unix seconds, so that 21 seconds are left. */
-export const PERIOD_START_TIME = 1_799_574_069;
-export const PERIOD_END_TIME = PERIOD_START_TIME + 17;
+export const EARLY_PERIOD_TIME = 1_799_574_069;
+/** Second 26 of the same period: the ring is red and the next code shows. */
+export const LATE_PERIOD_TIME = EARLY_PERIOD_TIME + 17;
 
 export interface ScreenState {
   name: string;
-  /** The default is the `codes` scenario at `PERIOD_START_TIME`. */
+  /** The default is the `codes` scenario at `EARLY_PERIOD_TIME`. */
   options?: PreviewOptions;
   /** Operates the app until it reaches the state. */
   setUp?: (page: Page) => Promise<unknown>;
@@ -27,7 +28,7 @@ export async function openState(
 ): Promise<void> {
   await openPreview(page, {
     scenario: 'codes',
-    time: PERIOD_START_TIME,
+    time: EARLY_PERIOD_TIME,
     frame: 'none',
     ...state.options,
     ...options,

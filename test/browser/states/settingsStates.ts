@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import {
-  getRow,
+  longPressRow,
   pressButtons,
   pressSystemButton,
   selectTab,
@@ -19,7 +19,7 @@ async function openSettings(page: Page, ...buttons: (string | RegExp)[]): Promis
 async function failUpload(page: Page, fault: () => void): Promise<void> {
   await waitForCodes(page);
   await page.evaluate(fault);
-  await getRow(page, 'Discord').click({ delay: 900 });
+  await longPressRow(page, 'Discord');
   await pressSystemButton(page, 'Delete');
   await pressSystemButton(page, 'Delete');
   await openSettings(page);

@@ -1,5 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
+const LONG_PRESS_MS = 900;
+
 export function getButton(page: Page, name: string | RegExp): Locator {
   return page.getByRole('button', { name, exact: true });
 }
@@ -39,6 +41,10 @@ export async function openManualForm(page: Page): Promise<void> {
   await page.evaluate(() => window.fakeServices.qrScanner.setCameraAccess('granted'));
   await pressButtons(page, 'Add Entry');
   await selectTab(page, 'Manual');
+}
+
+export async function longPressRow(page: Page, name: string): Promise<void> {
+  await getRow(page, name).click({ delay: LONG_PRESS_MS });
 }
 
 export async function swipeRow(page: Page, name: string): Promise<void> {
