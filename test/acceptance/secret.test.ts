@@ -1,12 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import { URI } from 'otpauth';
 
+import { getSecretRef } from '../../src/core/entry';
+import { DEFAULT_ACCOUNT_ID } from '../fakes/deviceState';
 import { createSampleEntry } from '../fakes/sampleEntries';
+import { listCloudEntries } from '../fakes/seeding';
 import { decodeQrCode } from '../support/decodeQrCode';
 import { launchApp, performAction } from '../support/launchApp';
 import { launchInDetail } from '../support/launchOnScreen';
 import { getDialogTitle, queryButton } from '../support/screenQueries';
-import { GITHUB } from '../support/testEntries';
+import { GITHUB, SHOP_SECRET } from '../support/testEntries';
 import { leaveAndReturn, openDetail, pressButton, revealSecret } from '../support/userActions';
 
 const DISPLAYED_SECRET = GITHUB.secret.replace(/.{4}(?!$)/g, '$& ');
@@ -75,6 +78,19 @@ describe('the secret', () => {
     await performAction(() => display.isCaptured.setValue(false));
 
     expect(screen.getByText(DISPLAYED_SECRET)).toBeOnTheScreen();
+  });
+
+  test('is masked again after sync has replaced a revealed one', async () => {
+    const { cloudDatabase, device, keychain } = await launchInDetail();
+    await revealSecret();
+    const [{ id }] = listCloudEntries(device);
+    const otherItem = { username: 'secret', value: SHOP_SECRET };
+    keychain.replaceItem(getSecretRef(id), otherItem, 'synchronizable');
+    await performAction(() => cloudDatabase.setAccount(DEFAULT_ACCOUNT_ID));
+
+    await pressButton('Secret, Show');
+
+    expect(screen.getByLabelText('Secret is masked')).toBeOnTheScreen();
   });
 
   test('reports a read error', async () => {

@@ -39,8 +39,15 @@ export function SecretSection({ entry, secretState, onExpand }: SecretSectionPro
   const isSecretShown = secret !== null && isRevealed;
   const isTransferShown = secret !== null && isTransferOpen;
 
+  function unlockSection(): Promise<boolean> {
+    // Sync can replace a secret while it is shown, and the new one starts masked.
+    setIsRevealed(false);
+    setIsTransferOpen(false);
+    return unlockSecret();
+  }
+
   async function toggleTransfer(): Promise<void> {
-    if (secret !== null || (await unlockSecret())) setIsTransferOpen(!isTransferShown);
+    if (secret !== null || (await unlockSection())) setIsTransferOpen(!isTransferShown);
   }
 
   return (
@@ -64,7 +71,7 @@ export function SecretSection({ entry, secretState, onExpand }: SecretSectionPro
             value={secret === null ? 'Show' : isRevealed ? 'Hide' : 'Reveal'}
             valueColor="accent"
             accessory={lockIcon}
-            onPress={secret === null ? unlockSecret : () => setIsRevealed(!isRevealed)}
+            onPress={secret === null ? unlockSection : () => setIsRevealed(!isRevealed)}
           />
           {secret !== null && <SecretText secret={isRevealed ? visibleSecret : null} />}
         </View>
