@@ -56,7 +56,9 @@ export function useEntryActions(): EntryActions {
         confirmLabel: 'Delete',
         isDestructive: true,
       });
-      if (!isConfirmed) return;
+      // Another device can delete the entry while the dialog is open.
+      const isLive = stores.entries.getState().getEntry(entry.id) !== undefined;
+      if (!isConfirmed || !isLive) return;
       const deletion = stores.entries.getState().deleteEntry(entry.id);
       if (await dialogs.reportFailure(deletion, 'Couldn’t delete the entry')) {
         stores.toast.getState().showToast('Deleted');

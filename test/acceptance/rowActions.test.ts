@@ -6,6 +6,7 @@ import { GITHUB, TWO_ENTRIES } from '../support/testEntries';
 import {
   chooseDialogAction,
   deleteEntry,
+  deleteOnOtherDevice,
   longPressRow,
   runRowAction,
 } from '../support/userActions';
@@ -60,6 +61,16 @@ describe('Delete', () => {
     await deleteEntry(app, 'GitHub');
 
     expect(queryHeading('No entries yet')).toBeOnTheScreen();
+  });
+
+  test('reports no failure if another device deletes the entry before the confirmation', async () => {
+    const app = await launchApp({ entries: TWO_ENTRIES });
+    await runRowAction('GitHub', 'delete');
+    await deleteOnOtherDevice(app, 'GitHub');
+
+    await chooseDialogAction(app, 'Delete');
+
+    expect(getDialogTitle(app)).toBeUndefined();
   });
 
   test('keeps the entry and says so if it fails', async () => {
