@@ -21,6 +21,29 @@ export interface FakeKeychain extends Keychain {
   replaceItem: (key: string, item: KeychainItem | null, scope: KeychainScope) => void;
 }
 
+/** Browsers raise the delay of a timer to this value if it is nested in five others. */
+const MIN_NESTED_TIMER_MS = 4;
+
+/** Resolves in a task that no timer started, which resets the nesting level. */
+function waitForMessageTask(): Promise<void> {
+  const { port1, port2 } = new MessageChannel();
+  return new Promise((resolve) => {
+    port1.onmessage = () => {
+      port1.close();
+      resolve();
+    };
+    port2.postMessage(null);
+  });
+}
+
+/** `time` is a value of `performance.now`. */
+async function waitUntilTime(time: number): Promise<void> {
+  const delayMs = Math.round(time - performance.now());
+  if (delayMs <= 0) return;
+  if (delayMs < MIN_NESTED_TIMER_MS) await waitForMessageTask();
+  await new Promise((resolve) => setTimeout(resolve, delayMs));
+}
+
 function throwKeychainError(): never {
   throw new Error('Injected keychain failure');
 }
@@ -30,6 +53,7 @@ export function createFakeKeychain(device: FakeDevice, appProcess: AppProcess): 
   const { calls, runCall } = createCallMonitor<KeychainCall>(appProcess);
   let queueTail: Promise<unknown> = Promise.resolve();
   let callDelayMs = 0;
+  let queueEndTime = 0;
 
   function peekItem(key: string, scope: KeychainScope): KeychainItem | null {
     if (scope === 'local') return state.localItems.get(key) ?? null;
@@ -54,8 +78,11 @@ export function createFakeKeychain(device: FakeDevice, appProcess: AppProcess): 
     finalStep: () => Value,
     leadingSteps?: (() => void)[],
   ): Promise<Value> {
+    // The real queue has its own thread, so it advances while JavaScript is busy.
+    const endTime = Math.max(queueEndTime, performance.now()) + callDelayMs;
+    queueEndTime = endTime;
     const result = queueTail.then(async () => {
-      if (callDelayMs > 0) await new Promise((resolve) => setTimeout(resolve, callDelayMs));
+      if (callDelayMs > 0) await waitUntilTime(endTime);
       return runCall(call, {
         leadingSteps,
         finalStep: requireUnlocked(finalStep),
