@@ -1,6 +1,6 @@
 import type { Entry } from './entry';
 
-const NON_ASCII_CHARACTER = /[^ -~]/;
+const NON_ASCII_CHARACTER = /[^\n -~]/;
 const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
 /** Letters that Unicode normalization does not reduce to the letters that people type for them. */
 const BASE_LETTERS: Record<string, string> = {
@@ -17,14 +17,14 @@ const VARIANT_LETTERS = new RegExp(`[${Object.keys(BASE_LETTERS).join('')}]`, 'g
 /** Sorts before every printable character and is never part of a search word. */
 const FIELD_SEPARATOR = '\n';
 
-interface EntryKeys {
+interface KeyedEntry {
+  entry: Entry;
   sortKey: string;
   searchKey: string;
 }
 
-// Entries and their arrays are immutable, so a key is valid for the lifetime of its object.
-const keysByEntry = new WeakMap<Entry, EntryKeys>();
-const searchKeysByList = new WeakMap<readonly Entry[], string[]>();
+// Entries and their arrays are immutable, so the keys are valid for the lifetime of the array.
+const keyedEntriesByList = new WeakMap<readonly Entry[], readonly KeyedEntry[]>();
 
 /** Removes the differences of case and accents. */
 function foldText(text: string): string {
@@ -36,41 +36,41 @@ function foldText(text: string): string {
     .replace(VARIANT_LETTERS, (letter) => BASE_LETTERS[letter] ?? letter);
 }
 
-function getKeys(entry: Entry): EntryKeys {
-  let keys = keysByEntry.get(entry);
-  if (keys === undefined) {
-    const prefix = [entry.name, entry.accountName ?? '', ''].map(foldText).join(FIELD_SEPARATOR);
-    keys = { sortKey: prefix + entry.id, searchKey: prefix + foldText(entry.issuer ?? '') };
-    keysByEntry.set(entry, keys);
-  }
-  return keys;
+function createKeyedEntry(entry: Entry): KeyedEntry {
+  const prefix =
+    foldText(entry.name + FIELD_SEPARATOR + (entry.accountName ?? '')) + FIELD_SEPARATOR;
+  return { entry, sortKey: prefix + entry.id, searchKey: prefix + foldText(entry.issuer ?? '') };
 }
 
-function getSearchKeys(entries: readonly Entry[]): string[] {
-  let searchKeys = searchKeysByList.get(entries);
-  if (searchKeys === undefined) {
-    searchKeys = entries.map((entry) => getKeys(entry).searchKey);
-    searchKeysByList.set(entries, searchKeys);
-  }
-  return searchKeys;
+function getKeyedEntries(entries: readonly Entry[]): readonly KeyedEntry[] {
+  return keyedEntriesByList.get(entries) ?? entries.map(createKeyedEntry);
+}
+
+/** Returns the entries of `keyedEntries` as a list whose keys are cached. */
+function createList(keyedEntries: readonly KeyedEntry[]): Entry[] {
+  const entries = keyedEntries.map(({ entry }) => entry);
+  keyedEntriesByList.set(entries, keyedEntries);
+  return entries;
+}
+
+function sortByKey(entries: readonly Entry[]): KeyedEntry[] {
+  return entries
+    .map(createKeyedEntry)
+    .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1));
 }
 
 /** Sorts by name, then account name, ignoring case and accents. The id breaks a tie. */
 export function sortEntries(entries: readonly Entry[]): Entry[] {
-  return entries
-    .map((entry) => ({ entry, sortKey: getKeys(entry).sortKey }))
-    .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))
-    .map(({ entry }) => entry);
+  return createList(sortByKey(entries));
 }
 
-function findInsertionIndex(sortedEntries: readonly Entry[], entry: Entry): number {
-  const { sortKey } = getKeys(entry);
+function findInsertionIndex(sortedEntries: readonly KeyedEntry[], sortKey: string): number {
   let lowIndex = 0;
   let highIndex = sortedEntries.length;
   while (lowIndex < highIndex) {
     const middleIndex = Math.floor((lowIndex + highIndex) / 2);
     const middleEntry = sortedEntries[middleIndex];
-    if (middleEntry && getKeys(middleEntry).sortKey < sortKey) lowIndex = middleIndex + 1;
+    if (middleEntry && middleEntry.sortKey < sortKey) lowIndex = middleIndex + 1;
     else highIndex = middleIndex;
   }
   return lowIndex;
@@ -83,17 +83,20 @@ export function updateSortedEntries(
   addedEntries: readonly Entry[],
 ): readonly Entry[] {
   if (removedEntries.size === 0 && addedEntries.length === 0) return sortedEntries;
+  if (sortedEntries.length === 0) return sortEntries(addedEntries);
 
-  const keptEntries = sortedEntries.filter((entry) => !removedEntries.has(entry));
-  const segments: Entry[][] = [];
+  const keptEntries = getKeyedEntries(sortedEntries).filter(
+    ({ entry }) => !removedEntries.has(entry),
+  );
+  const segments: KeyedEntry[][] = [];
   let startIndex = 0;
-  for (const entry of sortEntries(addedEntries)) {
-    const endIndex = findInsertionIndex(keptEntries, entry);
-    segments.push(keptEntries.slice(startIndex, endIndex), [entry]);
+  for (const addedEntry of sortByKey(addedEntries)) {
+    const endIndex = findInsertionIndex(keptEntries, addedEntry.sortKey);
+    segments.push(keptEntries.slice(startIndex, endIndex), [addedEntry]);
     startIndex = endIndex;
   }
   segments.push(keptEntries.slice(startIndex));
-  return segments.flat();
+  return createList(segments.flat());
 }
 
 function containsEveryWord(text: string, words: readonly string[]): boolean {
@@ -111,8 +114,11 @@ export function searchEntries(entries: readonly Entry[], query: string): readonl
   const words = foldText(query).match(/\S+/g);
   if (words === null) return entries;
 
-  const searchKeys = getSearchKeys(entries);
-  return entries.filter((_, index) => containsEveryWord(searchKeys[index] ?? '', words));
+  const matches: Entry[] = [];
+  for (const { entry, searchKey } of getKeyedEntries(entries)) {
+    if (containsEveryWord(searchKey, words)) matches.push(entry);
+  }
+  return matches;
 }
 
 /** Returns the first entry whose name equals `name`, ignoring case and surrounding white space. */
