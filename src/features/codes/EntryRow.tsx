@@ -33,6 +33,18 @@ export const EntryRow = memo(function EntryRow({
   actions,
 }: EntryRowProps): ReactNode {
   const styles = useStyles();
+  return (
+    <View style={styles.cell}>
+      <SwipeActions entry={entry} actions={actions}>
+        <EntryCard entry={entry} layout={layout} actions={actions} />
+      </SwipeActions>
+    </View>
+  );
+});
+
+/** Holds the state of the row, so that a change does not render `SwipeActions` again. */
+function EntryCard({ entry, layout, actions }: EntryRowProps): ReactNode {
+  const styles = useStyles();
   const secretState = useSecretState(entry.id);
   const isCopied = useCopiedTimeStep(entry.id) !== null;
   const isHighlighted = useAppStore('list', (state) => state.highlightedEntryId === entry.id);
@@ -41,48 +53,42 @@ export const EntryRow = memo(function EntryRow({
   const hasRing = secretState.status === 'ready' || secretState.status === 'loading';
 
   return (
-    <View style={styles.cell}>
-      <SwipeActions entry={entry} actions={actions}>
-        <View
-          ref={card}
-          collapsable={false}
-          style={[styles.card, isHovered && styles.hoveredCard, isHighlighted && styles.newCard]}
-        >
-          <CopyTarget
-            entry={entry}
-            secretState={secretState}
-            onAction={(actionId) => void actions.runAction(actionId, entry)}
-            onLongPress={() => void actions.showMenu(entry, card.current)}
-            onHoverChange={setIsHovered}
-          >
-            <RowContent entry={entry} secretState={secretState} layout={layout} />
-          </CopyTarget>
-          {secretState.status === 'ready' && (
-            <NextCode entryId={entry.id} getCode={secretState.getCode} layout={layout} />
-          )}
-          <Pressable
-            role="button"
-            accessibilityLabel={`Details of ${formatEntryTitle(entry)}`}
-            style={({ pressed }) => [
-              styles.details,
-              { width: layout.detailsWidth },
-              layout.isStacked
-                ? { height: layout.ringSize + 2 * layout.padding }
-                : styles.fullHeight,
-              pressed && styles.pressed,
-            ]}
-            onPress={() => void actions.runAction('details', entry)}
-          >
-            {hasRing && <CountdownRing size={layout.ringSize} />}
-            <Icon icon={ChevronRight} color="secondaryText" size={17} />
-          </Pressable>
-          {isCopied && <FadeIn style={[styles.outline, styles.copiedOutline]} />}
-          {isHighlighted && !isCopied && <FadeIn style={[styles.outline, styles.newOutline]} />}
-        </View>
-      </SwipeActions>
+    <View
+      ref={card}
+      collapsable={false}
+      style={[styles.card, isHovered && styles.hoveredCard, isHighlighted && styles.newCard]}
+    >
+      <CopyTarget
+        entry={entry}
+        secretState={secretState}
+        onAction={(actionId) => void actions.runAction(actionId, entry)}
+        onLongPress={() => void actions.showMenu(entry, card.current)}
+        onHoverChange={setIsHovered}
+      >
+        <RowContent entry={entry} secretState={secretState} layout={layout} />
+      </CopyTarget>
+      {secretState.status === 'ready' && (
+        <NextCode entryId={entry.id} getCode={secretState.getCode} layout={layout} />
+      )}
+      <Pressable
+        role="button"
+        accessibilityLabel={`Details of ${formatEntryTitle(entry)}`}
+        style={({ pressed }) => [
+          styles.details,
+          { width: layout.detailsWidth },
+          layout.isStacked ? { height: layout.ringSize + 2 * layout.padding } : styles.fullHeight,
+          pressed && styles.pressed,
+        ]}
+        onPress={() => void actions.runAction('details', entry)}
+      >
+        {hasRing && <CountdownRing size={layout.ringSize} />}
+        <Icon icon={ChevronRight} color="secondaryText" size={17} />
+      </Pressable>
+      {isCopied && <FadeIn style={[styles.outline, styles.copiedOutline]} />}
+      {isHighlighted && !isCopied && <FadeIn style={[styles.outline, styles.newOutline]} />}
     </View>
   );
-});
+}
 
 const useStyles = createThemedStyles((colors) => ({
   cell: { paddingHorizontal: COLUMN_GAP / 2, paddingBottom: CARD_GAP },
