@@ -22,6 +22,8 @@ export interface EntryTable {
    * for another task.
    */
   runExclusive: <Value>(task: () => Promise<Value>) => Promise<Value>;
+  /** `true` if a task of `runExclusive` waits for the running one. */
+  hasQueuedTask: () => boolean;
   /** Writes `rows` and `otherStatements` in one transaction. Call it inside `runExclusive`. */
   commitRows: (
     rows: readonly EntryRow[],
@@ -41,6 +43,7 @@ export function createEntryTable(database: Database): EntryTable {
   const pendingIds = new Set<string>();
   const missingSecretIds = new Set<string>();
   const listeners: ((changes: readonly RowChange[]) => void)[] = [];
+  const runExclusive = pLimit(1);
 
   function cacheRows(rows: readonly EntryRow[]): void {
     if (rows.length === 0) return;
@@ -74,7 +77,8 @@ export function createEntryTable(database: Database): EntryTable {
     getRows: () => Array.from(rowsById.values()),
     pendingIds,
     missingSecretIds,
-    runExclusive: pLimit(1),
+    runExclusive,
+    hasQueuedTask: () => runExclusive.pendingCount > 0,
     commitRows,
     onChange: (listener) => void listeners.push(listener),
   };

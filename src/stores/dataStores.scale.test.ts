@@ -171,6 +171,18 @@ describe('the pass over every secret', () => {
     expect(lastVisibleIndex).toBeLessThanOrEqual(VISIBLE_ROW_COUNT);
   });
 
+  test('delays an edit by the keychain calls of one entry at most', async () => {
+    const { device, calls } = await launchIntoPass();
+
+    const callCount = device.entries
+      .editEntry('id-99', { name: 'Renamed', accountName: null })
+      .then(() => calls.length);
+    await device.scheduler.runSteps(70);
+
+    // One read ends the entry in progress, and one starts the next entry.
+    expect(await callCount).toBeLessThanOrEqual(2);
+  });
+
   test('yields to a new run', async () => {
     const { device } = await launchIntoPass();
 

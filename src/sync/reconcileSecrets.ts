@@ -1,9 +1,8 @@
 import { isLive, type EntryRow } from '../storage/entryRow';
 import { getSecretDigest } from '../storage/secretRepository';
-import { splitIntoBatches } from '../storage/splitIntoBatches';
 import type { SyncContext } from './syncContext';
 
-/** The entries per transaction. An edit by the user waits for at most one batch. */
+/** The maximum number of entries per transaction. */
 export const RECONCILE_BATCH_SIZE = 10;
 
 function readSynchronizableSecret(context: SyncContext, id: string): Promise<string | null> {
@@ -56,10 +55,16 @@ async function reconcileRow(context: SyncContext, row: EntryRow): Promise<string
   return keptSecret === null ? row.secretDigest : getSecretDigest(keptSecret);
 }
 
-async function reconcileBatch(context: SyncContext, ids: readonly string[]): Promise<string[]> {
+/**
+ * Resolves how many of `ids` it attempted, which is at least one. It stops early for a queued task,
+ * so that an edit by the user waits for the keychain calls of one entry only.
+ */
+async function reconcileBatch(context: SyncContext, ids: readonly string[]): Promise<number> {
   const { table } = context.storage;
   const secretDigests = new Map<string, string | null>();
+  let attemptCount = 0;
   for (const id of ids) {
+    attemptCount += 1;
     await context.visibleSecrets.waitForReads();
     const row = table.getRow(id);
     try {
@@ -68,6 +73,7 @@ async function reconcileBatch(context: SyncContext, ids: readonly string[]): Pro
     } catch {
       // The id stays unreconciled, and the entries that succeeded are still committed.
     }
+    if (table.hasQueuedTask()) break;
   }
 
   const changedRows = Array.from(secretDigests).flatMap(([id, secretDigest]) => {
@@ -75,7 +81,8 @@ async function reconcileBatch(context: SyncContext, ids: readonly string[]): Pro
     return row && row.secretDigest !== secretDigest ? [{ ...row, secretDigest }] : [];
   });
   await table.commitRows(changedRows);
-  return Array.from(secretDigests.keys());
+  for (const id of secretDigests.keys()) context.unreconciledIds.delete(id);
+  return attemptCount;
 }
 
 /**
@@ -87,11 +94,10 @@ export async function reconcileSecrets(
   ids: readonly string[],
 ): Promise<void> {
   for (const id of ids) context.unreconciledIds.add(id);
-  for (const batch of splitIntoBatches(ids, RECONCILE_BATCH_SIZE)) {
-    const reconciledIds = await context.storage.table.runExclusive(() =>
-      reconcileBatch(context, batch),
-    );
-    for (const id of reconciledIds) context.unreconciledIds.delete(id);
+  let startIndex = 0;
+  while (startIndex < ids.length) {
+    const batch = ids.slice(startIndex, startIndex + RECONCILE_BATCH_SIZE);
+    startIndex += await context.storage.table.runExclusive(() => reconcileBatch(context, batch));
     context.throwIfCancelled();
   }
 }
