@@ -32,6 +32,17 @@ describe('a pasted URI', () => {
     });
   });
 
+  test('with a label keeps the typed name', () => {
+    expect(changeDraftField(NAMED_DRAFT, 'secret', URI).values.name).toBe('Router');
+  });
+
+  test('replaces the name of an earlier URI after the secret was cleared', () => {
+    const draft = changeDraftField(PREFILLED_DRAFT, 'secret', '');
+    const uri = `otpauth://totp/Bank?secret=${SECRET}`;
+
+    expect(changeDraftField(draft, 'secret', uri).values.name).toBe('Bank');
+  });
+
   test('without a label keeps the typed name', () => {
     expect(changeDraftField(NAMED_DRAFT, 'secret', UNLABELED_URI).values.name).toBe('Router');
   });

@@ -22,6 +22,8 @@ export interface DraftErrors extends LabelErrors {
 export interface Draft {
   mode: DraftMode;
   values: EntryFormValues;
+  /** The name and account name that the user entered, which a URI does not replace. */
+  typedLabel: Pick<EntryFormValues, 'name' | 'accountName'>;
   errors: DraftErrors;
   /** `true` while the secret is the one that a QR code or link supplied. */
   isPrefilled: boolean;
@@ -30,6 +32,7 @@ export interface Draft {
 export const EMPTY_DRAFT: Draft = {
   mode: 'manual',
   values: { name: '', accountName: '', secret: '', issuer: null },
+  typedLabel: { name: '', accountName: '' },
   errors: {},
   isPrefilled: false,
 };
@@ -44,16 +47,16 @@ export function hasDraftInput({ values }: Draft): boolean {
   return values.name !== '' || values.accountName !== '' || values.secret !== '';
 }
 
-/** Applies the `values` of a URI. Typed text stays where the URI has none. */
-export function prefillDraft(draft: Draft, values: EntryFormValues): Draft {
-  const typedValues = draft.isPrefilled ? EMPTY_DRAFT.values : draft.values;
+/** Applies the `values` of a URI. A typed name or account name stays. */
+export function prefillDraft({ typedLabel }: Draft, values: EntryFormValues): Draft {
   return {
     ...EMPTY_DRAFT,
+    typedLabel,
     isPrefilled: true,
     values: {
       ...values,
-      name: values.name || typedValues.name,
-      accountName: values.accountName || typedValues.accountName,
+      name: typedLabel.name.trim() || values.name,
+      accountName: typedLabel.accountName.trim() || values.accountName,
     },
   };
 }
@@ -61,7 +64,9 @@ export function prefillDraft(draft: Draft, values: EntryFormValues): Draft {
 function setFieldText(draft: Draft, field: DraftField, text: string): Draft {
   const values = { ...draft.values, [field]: text };
   const errors = { ...draft.errors, [field]: undefined };
-  if (field !== 'secret') return { ...draft, values, errors };
+  if (field !== 'secret') {
+    return { ...draft, values, errors, typedLabel: { ...draft.typedLabel, [field]: text } };
+  }
   // The issuer and the duplicate belong to the previous secret.
   return {
     ...draft,

@@ -13,7 +13,7 @@ export interface DraftState {
   isSaving: boolean;
   /** Keeps the values of an open draft. The default mode is Scan, or Manual on a Mac. */
   openDraft: (mode?: DraftMode) => void;
-  /** Opens the form with the `values` of a QR code. Typed text stays where the code has none. */
+  /** Opens the form with the `values` of a QR code. A typed name or account name stays. */
   openPrefilledDraft: (values: EntryFormValues) => void;
   /** Opens the form with the `values` of a link, and nothing of an open draft. */
   replaceDraft: (values: EntryFormValues) => void;
