@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { type MouseEvent, type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 
 export interface SystemAction {
   label: string;
@@ -34,12 +34,25 @@ function renderButton(
 export function SystemDialog(props: SystemDialogProps): ReactElement {
   const { variant, title, message, actions, cancelAction, children } = props;
   const dialogRef = useRef<HTMLDivElement>(null);
+  const hasPointerDown = useRef(false);
   const cancelButton = renderButton(cancelAction, 'cancel');
 
   useEffect(() => dialogRef.current?.focus(), []);
 
+  /** The long press that opens a menu ends with a click on the action under the finger. */
+  function cancelStaleClick(event: MouseEvent): void {
+    const isKeyboardClick = event.detail === 0;
+    if (!isKeyboardClick && !hasPointerDown.current) event.stopPropagation();
+  }
+
   return (
-    <div className="backdrop">
+    <div
+      className="backdrop"
+      onPointerDown={() => {
+        hasPointerDown.current = true;
+      }}
+      onClickCapture={cancelStaleClick}
+    >
       <div
         ref={dialogRef}
         className={`dialog ${variant}`}
