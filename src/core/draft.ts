@@ -1,6 +1,6 @@
 import {
   isUriText,
-  parseEntryUri,
+  parsePastedUri,
   type EntryFormValues,
   type InputError,
   type LabelErrors,
@@ -87,7 +87,7 @@ export function changeDraftField(draft: Draft, field: DraftField, text: string):
   const isKeystroke = text.slice(0, -1) === previousText || previousText.startsWith(text);
   if (isKeystroke || !isUriText(text)) return changedDraft;
 
-  const uri = parseEntryUri(text);
+  const uri = parsePastedUri(text);
   if (uri.ok) return prefillDraft(draft, uri.value);
   if (field !== 'secret' && uri.error.code === 'notOtpauth') return changedDraft;
   const rejectedDraft = setFieldText(draft, 'secret', text);

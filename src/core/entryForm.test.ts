@@ -1,4 +1,10 @@
-import { isUriText, parseEntryUri, validateEntryForm, validateEntryLabel } from './entryForm';
+import {
+  isUriText,
+  parseEntryUri,
+  parsePastedUri,
+  validateEntryForm,
+  validateEntryLabel,
+} from './entryForm';
 
 const SECRET = 'JBSWY3DPEHPK3PXP';
 const SHOP_URI = `otpauth://totp/Shop:ann?secret=${SECRET}&issuer=Shop`;
@@ -146,6 +152,26 @@ describe('validateEntryForm', () => {
     expect(validateEntryForm({ ...SHOP_VALUES, secret: `${SHOP_URI}&digits=8` })).toEqual({
       ok: false,
       error: { secret: { code: 'unsupportedParameters' } },
+    });
+  });
+});
+
+describe('text around the input', () => {
+  test.each([`<${SHOP_URI}>`, `"${SHOP_URI}"\n`, `“${SHOP_URI}”`])(
+    'reads the link in %j',
+    (text) => {
+      expect(parsePastedUri(text)).toEqual({ ok: true, value: SHOP_VALUES });
+    },
+  );
+
+  test.each([
+    `Setup key ${SECRET}`,
+    `Link: ${SHOP_URI}`,
+    `otpauth://totp/Shop?secret=${SECRET} thanks`,
+  ])('refuses to save %j', (secret) => {
+    expect(validateEntryForm({ ...SHOP_VALUES, secret })).toEqual({
+      ok: false,
+      error: { secret: { code: 'extraWords' } },
     });
   });
 });

@@ -1,10 +1,12 @@
 import { string, type StringSchema } from 'yup';
 
 import { MAX_NAME_LENGTH, type NewEntry } from './entry';
+import { hasExtraWords } from './extraWords';
 import { parseOtpauthUri, type OtpauthFailure } from './otpauthUri';
 import type { Failure, Result } from './result';
 import { MAX_INPUT_LENGTH, parseSecret } from './secret';
 import { cleanText, countCodePoints, trimInvisibleCharacters, truncateText } from './text';
+import { decodePercentEscapes } from './uriComponents';
 import { findRuleError, type Rule } from './validation';
 
 // The limits count code points.
@@ -15,8 +17,14 @@ const MAX_ISSUER_LENGTH = 64;
 const PROPRIETARY_ENROLLMENT_URI =
   /^\s*(?:phonefactor:|ms-msa:|oktaverify:|https:\/\/[\w.]+\/authenticatorApp\/activateAccount)/i;
 
+/** Mail and chat apps put brackets or quotation marks around a link. */
+const QUOTED_TEXT = /^\s*[<("“'‘`](.*)[>)"”'’`]\s*$/;
+const SECRET_PARAMETER = /[?&;]secret=([^&]*)/i;
+
+const EXTRA_WORDS_FAILURE: Failure<InputError> = { ok: false, error: { code: 'extraWords' } };
+
 export interface InputError {
-  code: OtpauthFailure['error'] | 'proprietaryEnrollment';
+  code: OtpauthFailure['error'] | 'proprietaryEnrollment' | 'extraWords';
   /** With `invalidSecret`, the first character that is not in the Base32 alphabet. */
   character?: string;
 }
@@ -49,7 +57,7 @@ function createLengthSchema(maxCodePoints: number): StringSchema {
 
 /** A label is stored in the database and in CloudKit, where no secret may be. */
 const NO_SECRET_RULE: Rule<'containsSecret'> = {
-  schema: string().test((text = '') => !/[?&;]secret=/i.test(text.slice(0, MAX_INPUT_LENGTH))),
+  schema: string().test((text = '') => !SECRET_PARAMETER.test(text.slice(0, MAX_INPUT_LENGTH))),
   error: 'containsSecret',
 };
 
@@ -95,6 +103,19 @@ export function parseEntryUri(text: string): Result<EntryFormValues, InputError>
   };
 }
 
+/** Parses a URI from a text field, where it can have other text around it. */
+export function parsePastedUri(text: string): Result<EntryFormValues, InputError> {
+  const uriText = text.length > MAX_INPUT_LENGTH ? text : text.replace(QUOTED_TEXT, '$1');
+  const uri = parseEntryUri(uriText);
+  if (!uri.ok) {
+    const hasLeadingText = uri.error.code === 'notOtpauth' && /otpauth:\/\//i.test(uriText);
+    return hasLeadingText ? EXTRA_WORDS_FAILURE : uri;
+  }
+  // Words after the URI become a part of its last parameter.
+  const secretText = decodePercentEscapes(SECRET_PARAMETER.exec(uriText)?.[1] ?? '');
+  return hasExtraWords(secretText) ? EXTRA_WORDS_FAILURE : uri;
+}
+
 export function validateEntryLabel({
   name,
   accountName,
@@ -118,10 +139,11 @@ function resolveSecretField(values: EntryFormValues): Result<EntryFormValues, In
   if (!isUriText(values.secret)) {
     const secret = parseSecret(values.secret);
     if (!secret.ok) return createInputFailure(secret);
+    if (hasExtraWords(values.secret)) return EXTRA_WORDS_FAILURE;
     return { ok: true, value: { ...values, secret: secret.value } };
   }
 
-  const uri = parseEntryUri(values.secret);
+  const uri = parsePastedUri(values.secret);
   if (!uri.ok) return uri;
   const name = values.name.trim() || uri.value.name;
   const accountName = values.accountName.trim() || uri.value.accountName;

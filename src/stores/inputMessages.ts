@@ -19,6 +19,10 @@ const INPUT_MESSAGES: Record<RejectedInput['code'], InputMessage> = {
     hint: 'Websites show it beside the QR code, often as a “setup key”.',
   },
   invalidSecret: { title: 'A secret has only the letters A–Z and the digits 2–7' },
+  extraWords: {
+    title: 'There is other text around the secret',
+    hint: 'Remove it, so that only the secret or its link is left.',
+  },
   secretTooShort: {
     title: 'This secret is too short',
     hint: 'It needs at least 16 characters. Check that you have all of it.',
