@@ -25,6 +25,17 @@ describe('price', () => {
     expect(purchase.getState()).toMatchObject({ price: '$4.99', priceStatus: 'ready' });
   });
 
+  test('is loaded when the connection returns', async () => {
+    const { purchase, services } = await launchAfterExpiry(({ network }) =>
+      network.setConnected(false),
+    );
+
+    services.network.setConnected(true);
+    await flushPromises();
+
+    expect(purchase.getState().price).toBe('$4.99');
+  });
+
   test('is not requested for a user who has paid', async () => {
     const launch = await launchAfterExpiry();
     await launch.purchase.getState().buyUnlock();

@@ -33,7 +33,7 @@ export interface PurchaseState {
 
 export type PurchaseStore = StoreApi<PurchaseState>;
 
-type PurchaseServices = Pick<Services, 'clock' | 'purchases'>;
+type PurchaseServices = Pick<Services, 'clock' | 'network' | 'purchases'>;
 
 function getPurchaseFailure(error: unknown): PurchaseOutcome {
   const code = error instanceof Error ? error.message : null;
@@ -48,7 +48,7 @@ function getRestoreFailure(error: unknown): RestoreOutcome {
 }
 
 export function createPurchaseStore(
-  { clock, purchases }: PurchaseServices,
+  { clock, network, purchases }: PurchaseServices,
   entitlementStore: EntitlementStore,
 ): PurchaseStore {
   let priceRequest: Promise<void> | null = null;
@@ -155,6 +155,9 @@ export function createPurchaseStore(
 
   entitlementStore.subscribe(({ access }) => handleAccess(access));
   handleAccess(entitlementStore.getState().access);
+  network.isConnected.subscribe((isConnected) => {
+    if (isConnected) handleAccess(entitlementStore.getState().access);
+  });
   purchases.onTransaction((transaction) => void processTransaction(transaction, 'update'));
   void checkLatestTransaction();
 
