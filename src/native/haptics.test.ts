@@ -4,7 +4,7 @@ import { createHaptics } from './haptics';
 jest.mock('../../modules/apple-services', () => ({ device: { playFeedback: jest.fn() } }));
 
 test('passes the feedback type to the module', () => {
-  createHaptics().playFeedback('selection');
+  createHaptics().playFeedback('impact');
 
-  expect(device.playFeedback).toHaveBeenCalledWith('selection');
+  expect(device.playFeedback).toHaveBeenCalledWith('impact');
 });

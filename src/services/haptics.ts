@@ -1,4 +1,4 @@
-export type HapticFeedback = 'success' | 'error' | 'impact' | 'selection';
+export type HapticFeedback = 'success' | 'error' | 'impact';
 
 export interface Haptics {
   playFeedback: (feedback: HapticFeedback) => void;
