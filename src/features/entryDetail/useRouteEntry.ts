@@ -11,17 +11,19 @@ export function useRouteEntry(entryId: string): { entry: Entry | undefined; isDe
   const navigation = useStackNavigation();
   const routeKey = useRoute().key;
   const liveEntry = useAppStore('entries', (state) => state.getEntry(entryId));
+  const showToast = useAppStore('toast', (state) => state.showToast);
   const isDeleted = liveEntry === undefined;
 
   useEffect(() => {
     if (!isDeleted) return;
+    showToast('Deleted');
     // With `source` and `target`, the action removes this route even if another is above it.
     navigation.dispatch({
       ...StackActions.pop(),
       source: routeKey,
       target: navigation.getState().key,
     });
-  }, [isDeleted, navigation, routeKey]);
+  }, [isDeleted, navigation, routeKey, showToast]);
 
   return { entry: useLastValue(liveEntry), isDeleted };
 }
