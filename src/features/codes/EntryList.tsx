@@ -13,6 +13,8 @@ import { COLUMN_GAP, getRowLayout } from './rowLayout';
 
 /** The default would hide the first search results and a row inserted above the viewport. */
 const CONTENT_POSITION = { disabled: true };
+/** A fast scroll mounts extra rows, and each one that stays mounted renders every second. */
+const MAX_SPARE_ROW_COUNT = 6;
 
 function getEntryId(entry: Entry): string {
   return entry.id;
@@ -32,7 +34,9 @@ export function EntryList({ entries }: { entries: readonly Entry[] }): ReactNode
 
   const scrollToEntry = useEffectEvent((entryId: string) => {
     const index = entries.findIndex(({ id }) => id === entryId);
-    if (index >= 0) void list.current?.scrollToIndex({ index, viewPosition: 0.4 });
+    // Without an explicit `animated`, the list animates through every row on the way.
+    const animated = !theme.isReduceMotionEnabled;
+    if (index >= 0) void list.current?.scrollToIndex({ index, viewPosition: 0.4, animated });
   });
   useEffect(() => {
     if (highlightedEntryId !== null) scrollToEntry(highlightedEntryId);
@@ -53,6 +57,7 @@ export function EntryList({ entries }: { entries: readonly Entry[] }): ReactNode
       renderItem={renderRow}
       numColumns={layout.columnCount}
       ListHeaderComponent={TrialBanner}
+      maxItemsInRecyclePool={MAX_SPARE_ROW_COUNT}
       maintainVisibleContentPosition={CONTENT_POSITION}
       automaticallyAdjustKeyboardInsets
       keyboardDismissMode="on-drag"
