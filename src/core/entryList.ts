@@ -99,13 +99,6 @@ export function updateSortedEntries(
   return createList(segments.flat());
 }
 
-function containsEveryWord(text: string, words: readonly string[]): boolean {
-  for (const word of words) {
-    if (!text.includes(word)) return false;
-  }
-  return true;
-}
-
 /**
  * Returns the entries whose name, issuer and account name together contain every word of `query`,
  * ignoring case and accents. Returns `entries` itself for a blank `query`.
@@ -114,11 +107,9 @@ export function searchEntries(entries: readonly Entry[], query: string): readonl
   const words = foldText(query).match(/\S+/g);
   if (words === null) return entries;
 
-  const matches: Entry[] = [];
-  for (const { entry, searchKey } of getKeyedEntries(entries)) {
-    if (containsEveryWord(searchKey, words)) matches.push(entry);
-  }
-  return matches;
+  let matches = getKeyedEntries(entries);
+  for (const word of words) matches = matches.filter(({ searchKey }) => searchKey.includes(word));
+  return matches.map(({ entry }) => entry);
 }
 
 /** Returns the first entry whose name equals `name`, ignoring case and surrounding white space. */
