@@ -90,7 +90,7 @@ export function createDataStores(
       if (isUnlocked()) entries.setState({ loadStatus, isRecovering: false });
       throw error;
     }
-    entries.setState({ loadStatus: 'ready', isRecovering: false });
+    entries.setState({ loadStatus: 'ready', isRecovering: false, isRecovered: true });
   }
 
   async function prepareStorage(): Promise<void> {

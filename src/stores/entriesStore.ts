@@ -14,6 +14,8 @@ export interface EntriesState extends EntryLists {
   loadStatus: LoadStatus;
   /** `true` until the rows have been compared with the keychain, which may add entries. */
   isRecovering: boolean;
+  /** `true` once that comparison has succeeded. Until then, `entries` may lack some. */
+  isRecovered: boolean;
   /** Retries every step of the launch that failed. Never rejects. */
   loadEntries: () => Promise<void>;
   /** Returns a live entry in constant time, so a selector may call it. */
@@ -57,6 +59,7 @@ export function createEntriesStore(options: EntriesStoreOptions): EntriesStore {
     loadStatus: 'loading',
     ...index.getLists(),
     isRecovering: true,
+    isRecovered: false,
     loadEntries: options.loadEntries,
     getEntry: index.getEntry,
     addEntry: (newEntry) => runLoaded(() => repository.addEntry(newEntry)).then(getRowEntry),

@@ -2,7 +2,7 @@ import { setImmediate as flushPromises } from 'node:timers/promises';
 
 import { createFakeServices, type FakeServices } from '../../test/fakes/createFakeServices';
 import { seedEntries } from '../../test/fakes/seeding';
-import type { NewEntry } from '../core/entry';
+import { getSecretRef, type NewEntry } from '../core/entry';
 import { createDataStores } from './dataStores';
 import { createExportStore, type ExportFormat } from './exportStore';
 import { createLockStore } from './lockStore';
@@ -205,6 +205,35 @@ test.each<[string, () => void]>([
   await launch.startExport();
 
   expect(await getOutcome(launch)).toEqual({ status: 'failed', fileCount: 0 });
+});
+
+describe('after a reinstall that could not recover an entry', () => {
+  async function launchWithUnrecoveredEntry(): Promise<Launch> {
+    const [{ id }] = await seedEntries(services.device, [SHOP, BANK], { shouldSync: false });
+    services.device.databaseFile.replaceBytes(null);
+    services.device.state.iCloudAccountId = null;
+    services.keychain.calls.failWhen(({ key }) => key === getSecretRef(id));
+    const launch = await launchStores();
+    await completePendingWork();
+    return launch;
+  }
+
+  test('fails instead of omitting the entry', async () => {
+    const launch = await launchWithUnrecoveredEntry();
+
+    await launch.startExport();
+
+    expect(await getOutcome(launch)).toEqual({ status: 'failed', fileCount: 0 });
+  });
+
+  test('includes the entry once it is readable', async () => {
+    const launch = await launchWithUnrecoveredEntry();
+    services.keychain.calls.intercept(null);
+
+    await launch.startExport('uriList');
+
+    expect(getSharedLines()).toHaveLength(2);
+  });
 });
 
 test('fails instead of sharing an empty file', async () => {

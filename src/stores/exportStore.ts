@@ -101,12 +101,13 @@ export function createExportStore(
 
   async function readAndShareRows(job: ExportJob, anchor: Anchor): Promise<void> {
     // Until the launch has recovered entries from the keychain, the list may lack some.
-    if (entries.getState().isRecovering) await entries.getState().loadEntries();
+    if (!entries.getState().isRecovered) await entries.getState().loadEntries();
     if (job !== currentJob) return;
+    if (!entries.getState().isRecovered) return endJob({ status: 'failed' });
 
     const liveEntries = entries.getState().entries;
     const totalCount = liveEntries.length;
-    // The list is also empty while it is unreadable, and an empty file is no backup.
+    // An empty file is no backup.
     if (totalCount === 0) return endJob({ status: 'failed' });
 
     const progressInterval = Math.ceil(totalCount / MAX_PROGRESS_UPDATES);
