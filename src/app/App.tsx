@@ -12,7 +12,7 @@ import { LockGate } from './LockGate';
 export function App({ services }: { services: Services }): ReactNode {
   const [context] = useState(() => createStores(services));
 
-  useEffect(() => context.stores.lock.getState().start(), [context]);
+  useEffect(() => context.stores.lock.getState().observeLifecycle(), [context]);
 
   return (
     <GestureHandlerRootView style={styles.root}>

@@ -38,7 +38,10 @@ export function LabelFields({
     () => entries.filter(({ id }) => id !== entryId),
     [entries, entryId],
   );
-  const namesake = useMemo(() => findEntryByName(otherEntries, name.trim()), [otherEntries, name]);
+  const sameNameEntry = useMemo(
+    () => findEntryByName(otherEntries, name.trim()),
+    [otherEntries, name],
+  );
 
   return (
     <>
@@ -48,8 +51,8 @@ export function LabelFields({
         value={name}
         error={errors.name && LABEL_MESSAGES[errors.name]}
         warning={
-          namesake && {
-            title: `An entry named “${namesake.name}” already exists`,
+          sameNameEntry && {
+            title: `An entry named “${sameNameEntry.name}” already exists`,
             hint: 'You can still save. The account tells them apart.',
           }
         }

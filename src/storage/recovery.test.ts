@@ -24,7 +24,7 @@ test('a save that was interrupted before its row is recovered', async () => {
   const device = await launchDevice();
   device.services.database.calls.intercept(() => ({ type: 'terminate' }));
   void device.addEntry('Shop');
-  await device.scheduler.settle();
+  await device.scheduler.runUntilIdle();
 
   await device.relaunch();
 

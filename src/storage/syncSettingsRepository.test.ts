@@ -45,7 +45,7 @@ test('a reinstall does not turn sync on after an interrupted write deleted the m
     method === 'setItem' ? { type: 'terminate', completedStepCount: 1 } : null,
   );
   void device.setSyncEnabled(false);
-  await device.scheduler.settle();
+  await device.scheduler.runUntilIdle();
 
   await device.reinstall();
 

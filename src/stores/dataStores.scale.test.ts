@@ -130,10 +130,10 @@ describe(`with ${ENTRY_COUNT} entries`, () => {
     device.terminate();
     const calls = recordKeychainCalls(device);
     device.start();
-    await device.scheduler.settle();
+    await device.scheduler.runUntilIdle();
 
     const visibleKeys = watchFirstRows(device);
-    await device.scheduler.settle();
+    await device.scheduler.runUntilIdle();
 
     expect(calls.map(({ key }) => key)).toEqual(visibleKeys);
   });
@@ -145,7 +145,7 @@ describe('the pass over every secret', () => {
     const device = await createNewDevice(100).launch();
     device.terminate();
     device.start();
-    await device.scheduler.settle();
+    await device.scheduler.runUntilIdle();
     device.scheduler.holdResponses();
     // Reading every secret starts the pass without the timer, which would run it to its end.
     for (const { id } of device.entries.entries) device.secrets.watchSecret(id);
@@ -164,7 +164,7 @@ describe('the pass over every secret', () => {
     const ids = Array.from({ length: VISIBLE_ROW_COUNT }, (_, index) => `row-${index}`);
 
     ids.forEach((id) => device.secrets.watchSecret(id));
-    await device.scheduler.settle();
+    await device.scheduler.runUntilIdle();
 
     // The entry in progress may finish its one remaining read.
     const lastVisibleIndex = calls.findLastIndex(({ key }) => key?.startsWith('secret.row-'));

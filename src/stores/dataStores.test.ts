@@ -48,7 +48,7 @@ describe('launch', () => {
     await device.launch();
     device.services.database.calls.intercept(null);
 
-    await device.perform(device.entries.loadEntries());
+    await device.completeAction(device.entries.loadEntries());
 
     expect([device.entries.loadStatus, device.sync.status]).toEqual(['ready', 'upToDate']);
   });
@@ -59,7 +59,7 @@ describe('launch', () => {
     device.start();
 
     device.secrets.watchSecret(id);
-    await device.scheduler.settle();
+    await device.scheduler.runUntilIdle();
 
     expect(device.sync.status).toBe('upToDate');
   });

@@ -28,7 +28,7 @@ async function launchStores() {
   const lock = createLockStore(services);
   const { entries, secrets } = createDataStores(services, lock);
   const store = createExportStore(services, { lock, entries, secrets });
-  lock.getState().start();
+  lock.getState().observeLifecycle();
   await flushPromises();
 
   async function startExport(format: ExportFormat = 'csv'): Promise<void> {

@@ -8,7 +8,7 @@ function startLock(services: FakeServices = createFakeServices()) {
   const { prompt } = services.deviceAuthentication;
   const store = createLockStore(services);
   prompt.hold();
-  store.getState().start();
+  store.getState().observeLifecycle();
   return { ...services, prompt, store };
 }
 

@@ -21,7 +21,7 @@ export interface LockState {
   /** Prompts while unlocked. Resolves `false` if the prompt fails or the app locks meanwhile. */
   reauthenticate: (reason: string) => Promise<boolean>;
   /** Follows the app's life cycle and prompts as soon as the app is active. */
-  start: () => void;
+  observeLifecycle: () => void;
 }
 
 export type LockStore = StoreApi<LockState>;
@@ -90,7 +90,7 @@ export function createLockStore(services: LockServices): LockStore {
       }
     }
 
-    function start(): void {
+    function observeLifecycle(): void {
       appLifecycle.status.subscribe(handleAppStatus);
       handleAppStatus(appLifecycle.status.getValue());
     }
@@ -103,7 +103,7 @@ export function createLockStore(services: LockServices): LockStore {
       unlock,
       lock,
       reauthenticate,
-      start,
+      observeLifecycle,
     };
   });
 }

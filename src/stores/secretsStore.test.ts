@@ -26,7 +26,7 @@ describe('watchSecret', () => {
     const { device, id } = await launchWithEntry();
 
     device.secrets.watchSecret(id);
-    await device.scheduler.settle();
+    await device.scheduler.runUntilIdle();
 
     expect(getCode(device.secrets.getSecretState(id), 1)).toBe('287082');
   });
@@ -37,7 +37,7 @@ describe('watchSecret', () => {
     device.app.secrets.subscribe(listener);
 
     device.secrets.watchSecret(id);
-    await device.scheduler.settle();
+    await device.scheduler.runUntilIdle();
 
     expect(listener).toHaveBeenCalledTimes(1);
   });
@@ -47,7 +47,7 @@ describe('watchSecret', () => {
     await device.secrets.loadSecretState(id);
 
     device.secrets.watchSecret(id);
-    await device.scheduler.settle();
+    await device.scheduler.runUntilIdle();
 
     expect(keychain.calls.getCount()).toBe(1);
   });
@@ -61,7 +61,7 @@ describe('watchSecret', () => {
     await device.scheduler.runSteps(0);
 
     releases.forEach((releaseSecret) => releaseSecret());
-    await device.scheduler.settle();
+    await device.scheduler.runUntilIdle();
 
     expect(keychain.calls.getCount()).toBe(4);
   });
@@ -71,7 +71,7 @@ describe('watchSecret', () => {
     device.secrets.watchSecret(id);
 
     device.secrets.watchSecret(id)();
-    await device.scheduler.settle();
+    await device.scheduler.runUntilIdle();
 
     expect(device.secrets.getSecretState(id).status).toBe('ready');
   });

@@ -40,7 +40,7 @@ describe('turning sync off', () => {
     device.services.keychain.calls.failNext('setItem');
 
     await expect(device.setSyncEnabled(false)).rejects.toThrow('keychain failure');
-    await device.scheduler.settle();
+    await device.scheduler.runUntilIdle();
 
     expect(device.sync).toMatchObject({ isEnabled: true, status: 'upToDate' });
   });

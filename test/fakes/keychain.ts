@@ -102,7 +102,8 @@ export function createFakeKeychain(device: FakeDevice, appProcess: AppProcess): 
     },
     getItem: (key, scope) =>
       enqueueCall({ method: 'getItem', key, scope }, () => peekItem(key, scope)),
-    // The delete step needs no decryption, so it takes effect even if the device is locked.
+    // Whether a locked device permits a deletion is unconfirmed, so each call takes its worse case:
+    // `setItem` loses the previous item, and `deleteItem` fails.
     setItem: (key, item, scope) =>
       enqueueCall({ method: 'setItem', key, scope }, () => replaceItem(key, { ...item }, scope), [
         () => replaceItem(key, null, scope),

@@ -52,7 +52,7 @@ async function syncStorage(
 }
 
 /** Runs `operation` on the storage of `device`, and then syncs. */
-export function seedStorage<Value>(
+function seedStorage<Value>(
   device: FakeDevice,
   operation: (storage: Storage) => Promise<Value>,
   { shouldSync = true }: SeedOptions = {},

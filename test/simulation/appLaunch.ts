@@ -60,6 +60,6 @@ export function launchDataLayer(services: FakeServices, scheduler: Scheduler): A
     },
     lock,
   );
-  lock.getState().start();
+  lock.getState().observeLifecycle();
   return { ...stores, lock, getActiveTimerCount: () => timerCancellations.size };
 }

@@ -11,14 +11,14 @@ const MAX_STEP_COUNT = 100_000;
 export interface Scheduler {
   getTime: () => number;
   startTimer: (callback: () => void, delayMs: number) => CancelTimer;
-  /** Makes each later response wait for `runSteps` or `settle`. */
+  /** Makes each later response wait for `runSteps` or `runUntilIdle`. */
   holdResponses: () => void;
   delayResponse: <Value>(response: Promise<Value>) => Promise<Value>;
   isIdle: () => boolean;
   /** Delivers up to `stepCount` held responses, oldest first. */
   runSteps: (stepCount: number) => Promise<void>;
   /** Delivers responses until every device is idle. Time does not pass. */
-  settle: () => Promise<void>;
+  runUntilIdle: () => Promise<void>;
   /** Fires the timers that become due, in order, and settles after each. */
   advanceTime: (durationMs: number) => Promise<void>;
 }
@@ -37,7 +37,7 @@ export function createScheduler(): Scheduler {
     }
   }
 
-  async function settle(): Promise<void> {
+  async function runUntilIdle(): Promise<void> {
     await runSteps(MAX_STEP_COUNT);
     if (heldResponses.length > 0) throw new Error(`Not idle after ${MAX_STEP_COUNT} responses`);
   }
@@ -45,7 +45,7 @@ export function createScheduler(): Scheduler {
   async function advanceTime(durationMs: number): Promise<void> {
     const endTime = time + durationMs;
     for (;;) {
-      await settle();
+      await runUntilIdle();
       const [timer] = [...timers].sort((first, second) => first.dueTime - second.dueTime);
       if (!timer || timer.dueTime > endTime) break;
       timers.delete(timer);
@@ -71,7 +71,7 @@ export function createScheduler(): Scheduler {
         : response,
     isIdle: () => heldResponses.length === 0,
     runSteps,
-    settle,
+    runUntilIdle,
     advanceTime,
   };
 }

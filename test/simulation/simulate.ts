@@ -41,7 +41,7 @@ async function runOperation(device: SimulatedDevice, operation: Operation, histo
   const isLaunch = LAUNCH_ACTION_TYPES.includes(action.type);
   if (!isLaunch && !device.services.appProcess.isRunning()) {
     restartIfTerminated(device);
-    await device.scheduler.settle();
+    await device.scheduler.runUntilIdle();
     recordFirstSecrets(device, history);
   }
   if (isLaunch || device.services.appProcess.isRunning()) applyAction(device, history, action);

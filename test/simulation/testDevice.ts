@@ -126,41 +126,43 @@ export class TestDevice {
   }
 
   /** Awaits `action`, and then the work that it started. */
-  async perform<Value>(action: Promise<Value>): Promise<Value> {
+  async completeAction<Value>(action: Promise<Value>): Promise<Value> {
     const value = await action;
-    await this.scheduler.settle();
+    await this.scheduler.runUntilIdle();
     return value;
   }
 
   addEntry(name: string, secret = createSecret(0)): Promise<Entry> {
-    return this.perform(this.entries.addEntry({ name, issuer: null, accountName: null, secret }));
+    return this.completeAction(
+      this.entries.addEntry({ name, issuer: null, accountName: null, secret }),
+    );
   }
 
   renameEntry(id: string, name: string): Promise<void> {
-    return this.perform(this.entries.editEntry(id, { name, accountName: null }));
+    return this.completeAction(this.entries.editEntry(id, { name, accountName: null }));
   }
 
   deleteEntry(id: string): Promise<void> {
-    return this.perform(this.entries.deleteEntry(id));
+    return this.completeAction(this.entries.deleteEntry(id));
   }
 
   setSyncEnabled(isEnabled: boolean): Promise<void> {
-    return this.perform(this.sync.setSyncEnabled(isEnabled));
+    return this.completeAction(this.sync.setSyncEnabled(isEnabled));
   }
 
   setConnected(isConnected: boolean): Promise<void> {
     this.services.network.setConnected(isConnected);
-    return this.scheduler.settle();
+    return this.scheduler.runUntilIdle();
   }
 
   setAccount(accountId: string | null): Promise<void> {
     this.services.cloudDatabase.setAccount(accountId);
-    return this.scheduler.settle();
+    return this.scheduler.runUntilIdle();
   }
 
   lock(): Promise<void> {
     this.services.appLifecycle.moveToBackground();
-    return this.scheduler.settle();
+    return this.scheduler.runUntilIdle();
   }
 
   unlock(): Promise<void> {
@@ -171,7 +173,7 @@ export class TestDevice {
   /** Starts a run, as a push does. */
   triggerSync(): Promise<void> {
     this.services.cloudDatabase.sendPush();
-    return this.scheduler.settle();
+    return this.scheduler.runUntilIdle();
   }
 }
 

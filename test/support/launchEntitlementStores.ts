@@ -29,7 +29,7 @@ export async function launchStores(services: FakeServices): Promise<EntitlementL
   const lock = createLockStore(services);
   const entitlement = createEntitlementStore(services, lock);
   const purchase = createPurchaseStore(services, entitlement);
-  lock.getState().start();
+  lock.getState().observeLifecycle();
   await flushPromises();
   return { services, lock, entitlement, purchase };
 }

@@ -16,7 +16,7 @@ import type { EntryActions } from '../useEntryActions';
 import { useSecretState } from '../useSecretState';
 import { CopyTarget } from './CopyTarget';
 import { NextCode } from './NextCode';
-import { RowContent } from './RowContent';
+import { hasRing, RowContent } from './RowContent';
 import { COLUMN_GAP, type RowLayout } from './rowLayout';
 import { SwipeActions } from './SwipeActions';
 
@@ -50,7 +50,6 @@ function EntryCard({ entry, layout, actions }: EntryRowProps): ReactNode {
   const isHighlighted = useAppStore('list', (state) => state.highlightedEntryId === entry.id);
   const [isHovered, setIsHovered] = useState(false);
   const card = useRef<View>(null);
-  const hasRing = secretState.status === 'ready' || secretState.status === 'loading';
 
   return (
     <View
@@ -81,7 +80,7 @@ function EntryCard({ entry, layout, actions }: EntryRowProps): ReactNode {
         ]}
         onPress={() => void actions.runAction('details', entry)}
       >
-        {hasRing && <CountdownRing size={layout.ringSize} />}
+        {hasRing(secretState) && <CountdownRing size={layout.ringSize} />}
         <Icon icon={ChevronRight} color="secondaryText" size={17} />
       </Pressable>
       {isCopied && <FadeIn style={[styles.outline, styles.copiedOutline]} />}

@@ -22,6 +22,10 @@ import type { RowLayout } from './rowLayout';
 export const MIN_ROW_HEIGHT = 82;
 const CHEVRON_WIDTH = 28;
 
+export function hasRing({ status }: SecretState): boolean {
+  return status === 'ready' || status === 'loading';
+}
+
 interface RowContentProps {
   entry: Entry;
   secretState: SecretState;
@@ -32,7 +36,6 @@ interface RowContentProps {
 export function RowContent({ entry, secretState, layout }: RowContentProps): ReactNode {
   const styles = useStyles();
   const { isStacked, padding, iconGap, iconSize, detailsWidth } = layout;
-  const hasRing = secretState.status === 'ready' || secretState.status === 'loading';
   const lineCount = isStacked ? 2 : 1;
 
   return (
@@ -43,7 +46,10 @@ export function RowContent({ entry, secretState, layout }: RowContentProps): Rea
           ? { padding }
           : [
               styles.inline,
-              { paddingLeft: padding, paddingRight: hasRing ? detailsWidth : CHEVRON_WIDTH },
+              {
+                paddingLeft: padding,
+                paddingRight: hasRing(secretState) ? detailsWidth : CHEVRON_WIDTH,
+              },
             ],
       ]}
     >
@@ -56,7 +62,7 @@ export function RowContent({ entry, secretState, layout }: RowContentProps): Rea
           <Text
             variant="label"
             numberOfLines={lineCount}
-            style={!isStacked && (entry.accountName === null ? styles.onlyName : styles.name)}
+            style={!isStacked && (entry.accountName === null ? styles.shrinkingText : styles.name)}
           >
             {entry.name}
           </Text>
@@ -118,7 +124,7 @@ function StatusLine(props: { icon: LucideIcon; color: ColorName; text: string })
   return (
     <View style={styles.status}>
       <Icon icon={props.icon} color={props.color} size={16} />
-      <Text variant="callout" color={props.color} style={styles.onlyName}>
+      <Text variant="callout" color={props.color} style={styles.shrinkingText}>
         {props.text}
       </Text>
     </View>
@@ -134,7 +140,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   texts: { flex: 1 },
   names: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  onlyName: { flexShrink: 1 },
+  shrinkingText: { flexShrink: 1 },
   // A long name leaves room for the start of the account.
   name: { flexShrink: 0, maxWidth: '62%' },
   account: { flex: 1, marginTop: 1 },
