@@ -85,3 +85,16 @@ test('shows two columns beside the sidebar on a tablet', async ({ page }) => {
 
   expect(secondBox.y).toBe(firstBox.y);
 });
+
+test('shows the results of a search that is replaced faster than the list is laid out', async ({
+  page,
+}) => {
+  await openPreview(page, { scenario: 'codes' });
+  await page.getByRole('searchbox').pressSequentially('git ann');
+
+  await page.keyboard.press('Control+a');
+  await page.keyboard.press('Backspace');
+  await page.keyboard.type('Goo');
+
+  await expect(page.getByRole('button', { name: /^Details of/ })).toHaveCount(1);
+});

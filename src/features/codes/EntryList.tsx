@@ -1,15 +1,16 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useEffect, useEffectEvent, useMemo, useRef, type ReactNode } from 'react';
+import { useCallback, useEffect, useMemo, useRef, type ReactNode } from 'react';
 
 import type { Entry } from '../../core/entry';
 import { useAppStore } from '../../stores/storeContext';
+import { ListCell } from '../../ui/ListCell';
 import { useTheme } from '../../ui/theme';
 import { CARD_GAP } from '../../ui/tokens';
 import { useScreenInsets } from '../../ui/useScreenInsets';
-import { TrialBanner } from './TrialBanner';
 import { useEntryActions } from '../useEntryActions';
 import { EntryRow } from './EntryRow';
 import { COLUMN_GAP, getRowLayout } from './rowLayout';
+import { TrialBanner } from './TrialBanner';
 
 /** The default would hide the first search results and a row inserted above the viewport. */
 const CONTENT_POSITION = { disabled: true };
@@ -32,15 +33,17 @@ export function EntryList({ entries }: { entries: readonly Entry[] }): ReactNode
 
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
 
-  const scrollToEntry = useEffectEvent((entryId: string) => {
-    const index = entries.findIndex(({ id }) => id === entryId);
-    // Without an explicit `animated`, the list animates through every row on the way.
-    const animated = !theme.isReduceMotionEnabled;
-    if (index >= 0) void list.current?.scrollToIndex({ index, viewPosition: 0.4, animated });
-  });
+  const highlightedIndex = useMemo(
+    () =>
+      highlightedEntryId === null ? -1 : entries.findIndex(({ id }) => id === highlightedEntryId),
+    [entries, highlightedEntryId],
+  );
+  // Without an explicit `animated`, the list animates through every row on the way.
+  const animated = !theme.isReduceMotionEnabled;
   useEffect(() => {
-    if (highlightedEntryId !== null) scrollToEntry(highlightedEntryId);
-  }, [highlightedEntryId]);
+    if (highlightedIndex < 0) return;
+    void list.current?.scrollToIndex({ index: highlightedIndex, viewPosition: 0.4, animated });
+  }, [animated, highlightedIndex]);
 
   const renderRow = useCallback<ListRenderItem<Entry>>(
     ({ item }) => <EntryRow entry={item} layout={layout} actions={actions} />,
@@ -56,6 +59,7 @@ export function EntryList({ entries }: { entries: readonly Entry[] }): ReactNode
       keyExtractor={getEntryId}
       renderItem={renderRow}
       numColumns={layout.columnCount}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={TrialBanner}
       maxItemsInRecyclePool={MAX_SPARE_ROW_COUNT}
       maintainVisibleContentPosition={CONTENT_POSITION}

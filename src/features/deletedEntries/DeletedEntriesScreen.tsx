@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { useAppStore } from '../../stores/storeContext';
 import { IconBadge } from '../../ui/IconBadge';
+import { ListCell } from '../../ui/ListCell';
 import { MessageScreen } from '../../ui/MessageScreen';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
@@ -37,6 +38,7 @@ export function DeletedEntriesScreen(): ReactNode {
       data={deletedEntries}
       keyExtractor={({ entry }) => entry.id}
       renderItem={({ item }) => <DeletedEntryRow {...item} />}
+      CellRendererComponent={ListCell}
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         <Text variant="caption" color="secondaryText" style={styles.explanation}>

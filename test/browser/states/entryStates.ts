@@ -95,6 +95,11 @@ export const ADD_ENTRY_STATES: ScreenState[] = [
     expectedText: 'too short',
   },
   {
+    name: 'add-error-extra-words',
+    setUp: (page) => saveForm(page, 'Bank', `Setup key ${SECRET}`),
+    expectedText: 'other text around the secret',
+  },
+  {
     name: 'add-error-unsupported',
     setUp: (page) => saveForm(page, 'Bank', `otpauth://totp/Bank?secret=${SECRET}&period=60`),
     expectedText: 'Only standard 30-second',
