@@ -1,4 +1,7 @@
-/* Removes differences between react-native-web and iOS. */
+/*
+ * Removes differences between react-native-web and iOS. No selector uses `:has()`, with which
+ * Chromium restyles the whole app whenever a row changes.
+ */
 
 @font-face {
   font-family: Inter;
@@ -36,34 +39,41 @@
 }
 
 /* react-native-web draws a Material switch: a track, a thumb and an invisible input. */
-#app div:has(> input[role='switch']) {
+#app [style='height: 20px; width: 40px;'] {
   width: 51px !important;
   height: 31px !important;
+
+  > div {
+    display: none;
+  }
+}
+
+#app input[role='switch'] {
+  appearance: none;
   border-radius: 16px;
   background: light-dark(#e3e3e6, #39393d);
 
-  > :nth-child(1) {
-    display: none;
+  &::before {
+    content: '';
+    position: absolute;
+    top: 2px;
+    left: 2px;
+    width: 27px;
+    height: 27px;
+    border-radius: 50%;
+    background: #fff;
+    box-shadow: 0 2px 4px #0003;
   }
 
-  > :nth-child(2) {
-    left: 2px !important;
-    width: 27px !important;
-    height: 27px !important;
-    margin: 2px 0 !important;
-    background: #fff !important;
-    box-shadow: 0 2px 4px #0003 !important;
-  }
-
-  &:has(> :checked) {
+  &:checked {
     background: #34c759;
 
-    > :nth-child(2) {
-      left: 22px !important;
+    &::before {
+      left: 22px;
     }
   }
 
-  &:has(> :focus-visible) {
+  &:focus-visible {
     outline: 2px solid var(--accent);
   }
 }
@@ -85,8 +95,14 @@ body > [style*='safe-area-inset-top'] {
   padding-bottom: calc(var(--screen-margin) + var(--inset-bottom)) !important;
 }
 
-/* React Navigation's web header, with the height, margins and back button of the iOS one. */
-#app div:has(> div > [style*='max-width'] > h1) {
+/* Gives React Navigation's web header, 64 points plus a top inset, the look of the iOS one. */
+#app
+  :is(
+    [style='height: 64px;'],
+    [style='height: 84px;'],
+    [style='height: 88px;'],
+    [style='height: 123px;']
+  ) {
   height: calc(var(--inset-top) + 44px) !important;
 
   > :last-child {

@@ -23,8 +23,11 @@ export function createAppProcess(): AppProcess {
     onTerminate: termination.subscribe,
     scopeSubscribe: (subscribe) => (listener) => {
       const unsubscribe = subscribe(listener);
-      termination.subscribe(unsubscribe);
-      return unsubscribe;
+      const unsubscribeFromTermination = termination.subscribe(unsubscribe);
+      return () => {
+        unsubscribeFromTermination();
+        unsubscribe();
+      };
     },
   };
 }
