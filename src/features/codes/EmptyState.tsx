@@ -19,10 +19,10 @@ export function EmptyState(): ReactNode {
     <MessageScreen
       hasHeader
       illustration={<EmptyIllustration />}
-      title="No entries yet"
+      title={isCheckingCloud ? 'Checking iCloud…' : 'No entries yet'}
       message={
         isCheckingCloud
-          ? 'Checking iCloud for entries from your other devices…'
+          ? 'Entries from your other devices will appear here. You can add one now.'
           : 'Turn on two-step verification on a website, then scan the QR code it shows.'
       }
     >
