@@ -55,6 +55,7 @@ export function SearchField({ onSubmit }: { onSubmit: () => void }): ReactNode {
         maxLength={MAX_ACCOUNT_NAME_LENGTH}
         placeholderTextColor={colors.secondaryText}
         returnKeyType="search"
+        selectTextOnFocus
         selectionColor={colors.accent}
         spellCheck={false}
         style={[styles.input, { fontSize }]}
