@@ -1,6 +1,9 @@
+/** Shared, because `toLocaleString` constructs a formatter on every call. */
+const NUMBER_FORMAT = new Intl.NumberFormat();
+
 /** Returns `1 entry` or `1,204 entries`. */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return count === 1 ? `1 ${singular}` : `${count.toLocaleString()} ${plural}`;
+  return count === 1 ? `1 ${singular}` : `${NUMBER_FORMAT.format(count)} ${plural}`;
 }
 
 export function formatEntryCount(count: number): string {
