@@ -34,6 +34,7 @@ export function StackLayout({ state, navigation, children }: StackLayoutProps): 
   const toastMessage = useAppStore('toast', ({ message }) => message);
   const [tabsRoute] = state.routes;
   const selectedTab = (tabsRoute && getFocusedRouteNameFromRoute(tabsRoute)) ?? 'Codes';
+  const hasTabBar = !isWide && state.index === 0;
 
   function showTab(tabName: TabName): void {
     navigation.dispatch(StackActions.popTo('Tabs', { screen: tabName }));
@@ -59,7 +60,10 @@ export function StackLayout({ state, navigation, children }: StackLayoutProps): 
       {isWide && <Sidebar selectedTab={selectedTab} onSelect={showTab} />}
       <View style={styles.content}>
         {children}
-        <Toast message={toastMessage} bottomInset={insets.bottom + (isWide ? 0 : TAB_BAR_HEIGHT)} />
+        <Toast
+          message={toastMessage}
+          bottomInset={insets.bottom + (hasTabBar ? TAB_BAR_HEIGHT : 0)}
+        />
       </View>
     </View>
   );

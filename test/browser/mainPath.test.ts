@@ -98,3 +98,14 @@ test('shows the results of a search that is replaced faster than the list is lai
 
   await expect(page.getByRole('button', { name: /^Details of/ })).toHaveCount(1);
 });
+
+test('scrolls to Save anyway in a short window', async ({ page }) => {
+  await page.setViewportSize(VIEWPORTS.smallPhone);
+  await openPreview(page, { scenario: 'codes' });
+  await openManualForm(page);
+  await fillField(page, 'Secret', formatOtpauthUri(SAMPLE_ENTRIES[0]));
+
+  await pressButtons(page, 'Save');
+
+  await expect(getButton(page, 'Save anyway')).toBeInViewport({ ratio: 1 });
+});

@@ -1,5 +1,5 @@
-import { useCallback, useEffect, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import { useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { Keyboard, type ScrollView } from 'react-native';
 
 import { hasDraftInput } from '../../core/draft';
 import { useAppStore } from '../../stores/storeContext';
@@ -50,9 +50,16 @@ export function AddEntryScreen({ navigation }: ScreenProps<'AddEntry'>): ReactNo
     navigation.popTo('Tabs', { screen: 'Codes' });
   }, [isSaved, navigation]);
 
+  // In a short window or with large text, the message under the last field starts off screen.
+  const scrollView = useRef<ScrollView>(null);
+  const lastFieldError = draft?.errors.secret ?? draft?.errors.duplicateEntryName;
+  useEffect(() => {
+    if (lastFieldError !== undefined) scrollView.current?.scrollToEnd({ animated: false });
+  }, [lastFieldError]);
+
   if (!shownDraft) return null;
   return (
-    <ScrollScreen>
+    <ScrollScreen ref={scrollView}>
       <SegmentedControl options={MODES} selectedValue={shownDraft.mode} onSelect={openDraft} />
       {shownDraft.mode === 'scan' ? <ScanPane /> : <ManualForm draft={shownDraft} />}
     </ScrollScreen>

@@ -36,8 +36,8 @@ export function LoadingRows(): ReactNode {
 const useStyles = createThemedStyles((colors) => ({
   list: { gap: CARD_GAP },
   row: { flexDirection: 'row', alignItems: 'center', gap: 14, height: MIN_ROW_HEIGHT, padding: 16 },
-  icon: { ...getRoundedStyle(12), width: 44, height: 44, backgroundColor: colors.inputFill },
+  icon: { ...getRoundedStyle(12), width: 44, height: 44, backgroundColor: colors.separator },
   texts: { gap: 9 },
-  name: { width: 90, height: 12, borderRadius: 6, backgroundColor: colors.inputFill },
-  code: { width: 130, height: 22, borderRadius: 6, backgroundColor: colors.inputFill },
+  name: { width: 90, height: 12, borderRadius: 6, backgroundColor: colors.separator },
+  code: { width: 130, height: 22, borderRadius: 6, backgroundColor: colors.separator },
 }));

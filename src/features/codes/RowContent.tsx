@@ -145,6 +145,6 @@ const useStyles = createThemedStyles((colors) => ({
   name: { flexShrink: 0, maxWidth: '62%' },
   account: { flex: 1, marginTop: 1 },
   loading: { paddingVertical: 7 },
-  loadingBar: { flex: 1, borderRadius: 6, backgroundColor: colors.inputFill },
+  loadingBar: { flex: 1, borderRadius: 6, backgroundColor: colors.separator },
   status: { flexDirection: 'row', alignItems: 'center', gap: 6, marginTop: 4 },
 }));

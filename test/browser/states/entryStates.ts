@@ -142,7 +142,6 @@ export const DETAIL_STATES: ScreenState[] = [
   {
     name: 'detail',
     isMain: true,
-    options: { scenario: 'single' },
     setUp: (page) => openDetail(page, 'GitHub'),
     expectedText: 'Copy code',
   },
