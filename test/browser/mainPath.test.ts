@@ -1,9 +1,13 @@
 import { TOTP } from 'otpauth';
 
+import { formatOtpauthUri } from '../../src/core/otpauthUri';
+import { SAMPLE_ENTRIES } from '../fakes/sampleEntries';
 import { EARLY_PERIOD_TIME } from './states/screenState';
 import {
   fillField,
+  getButton,
   getRow,
+  openManualForm,
   pressButtons,
   pressSystemButton,
   selectTab,
