@@ -16,6 +16,8 @@ import { TrialBanner } from './TrialBanner';
 const CONTENT_POSITION = { disabled: true };
 /** A fast scroll mounts extra rows, and each one that stays mounted renders every second. */
 const MAX_SPARE_ROW_COUNT = 6;
+/** In points. Rows beyond the viewport delay the first codes, and each one reads its secret. */
+const DRAW_DISTANCE = 120;
 
 function getEntryId(entry: Entry): string {
   return entry.id;
@@ -61,6 +63,7 @@ export function EntryList({ entries }: { entries: readonly Entry[] }): ReactNode
       numColumns={layout.columnCount}
       CellRendererComponent={ListCell}
       ListHeaderComponent={TrialBanner}
+      drawDistance={DRAW_DISTANCE}
       maxItemsInRecyclePool={MAX_SPARE_ROW_COUNT}
       maintainVisibleContentPosition={CONTENT_POSITION}
       automaticallyAdjustKeyboardInsets
