@@ -110,6 +110,12 @@ export default defineConfig(
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   {
+    // Tests are not type-checked, so nothing else reports a missing import.
+    files: ['**/*.test.{ts,tsx}'],
+    languageOptions: { globals: { ...globals.browser, ...globals.jest, ...globals.node } },
+    rules: { 'no-undef': 'error' },
+  },
+  {
     files: TEST_FILES,
     ignores: ['test/browser/**', 'test/fakes/**'],
     extends: [jest.configs['flat/recommended']],
