@@ -29,6 +29,7 @@ async function openDetail(page: Page, name: string, ...buttons: string[]): Promi
   await selectTab(page, 'Settings');
   await page.getByRole('switch', { name: 'Auto-copy' }).click();
   await selectTab(page, 'Codes');
+  await page.getByRole('searchbox').fill(name);
   await page
     .getByRole('button', { name: `Details of ${name}` })
     .first()
